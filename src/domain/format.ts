@@ -1,0 +1,77 @@
+import { scaleRounded } from './numbers';
+import type { PriceUnit } from './prices/types';
+import type { PipeSize } from './survey/types';
+
+const currencyPrefixes: Record<string, string> = {
+  GBP: '£',
+  EUR: '€',
+  USD: '$',
+  AUD: '$',
+  CAD: '$',
+  NZD: '$',
+  SGD: '$',
+  HKD: '$',
+  INR: '₹',
+  ZAR: 'R',
+  PHP: '₱',
+  NGN: '₦',
+};
+
+/** Writes an integer count of 10^-`decimalCount`, dropping trailing zeros after `minDecimalCount`. */
+export function formatDecimal(value: number, decimalCount: number, minDecimalCount = 0): string {
+  const digits = String(Math.abs(value)).padStart(decimalCount + 1, '0');
+  const pointIndex = digits.length - decimalCount;
+  const fraction = digits.slice(pointIndex).replace(/0+$/, '').padEnd(minDecimalCount, '0');
+  return `${value < 0 ? '-' : ''}${digits.slice(0, pointIndex)}${fraction ? '.' : ''}${fraction}`;
+}
+
+export function getCurrencySymbol(currency: string): string {
+  return currencyPrefixes[currency] ?? currency;
+}
+
+function formatAmount(amountMinor: number, currency: string, digits: string): string {
+  const prefix = currencyPrefixes[currency] ?? `${currency}\u00a0`;
+  return `${amountMinor < 0 ? '−' : ''}${prefix}${digits.replace(/\B(?=(\d{3})+(?!\d))/g, ',')}`;
+}
+
+/** "£1,299.00". */
+export function formatMoney(amountMinor: number, currency: string): string {
+  return formatAmount(amountMinor, currency, formatDecimal(Math.abs(amountMinor), 2, 2));
+}
+
+/** "£1,299", for summaries. */
+export function formatWholeMoney(amountMinor: number, currency: string): string {
+  return formatAmount(amountMinor, currency, String(scaleRounded(Math.abs(amountMinor), 1, 100)));
+}
+
+/** "12.5 m". */
+export function formatMetres(lengthMm: number): string {
+  return `${formatDecimal(lengthMm, 3)} m`;
+}
+
+/** "2.0 kW", "3.02 kW". */
+export function formatKilowatts(powerW: number): string {
+  return `${formatDecimal(scaleRounded(powerW, 1, 10), 2, 1)} kW`;
+}
+
+/** "9.975%". */
+export function formatPercent(milliPercent: number): string {
+  return `${formatDecimal(milliPercent, 3)}%`;
+}
+
+const unitSuffixes: Record<PriceUnit, string> = { each: '', job: '', m: ' m', hour: ' h' };
+
+/** "14 m", "6.5 h", "4". */
+export function formatQuantity(quantityMilli: number, unit: PriceUnit): string {
+  return `${formatDecimal(quantityMilli, 3)}${unitSuffixes[unit]}`;
+}
+
+/** `1/4" + 1/2"`. */
+export function formatPipeSize(size: PipeSize): string {
+  return `${size.liquid}" + ${size.gas}"`;
+}
+
+/** "1 room", "1,200 items". */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${String(count).replace(/\B(?=(\d{3})+$)/g, ',')} ${count === 1 ? singular : plural}`;
+}
