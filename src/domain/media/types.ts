@@ -10,9 +10,12 @@ export type Mark = { id: string; color: string } & (
   | { kind: 'symbol'; position: Point; symbol: SketchSymbol }
 );
 
-export interface MarkedCanvas {
+export interface CanvasSize {
   width: number;
   height: number;
+}
+
+export interface MarkedCanvas extends CanvasSize {
   marks: Mark[];
 }
 
