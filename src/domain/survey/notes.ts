@@ -1,0 +1,17 @@
+import { removeById } from '../collections';
+import type { Visit } from '../visit/types';
+import { restoreById, upsertById } from './records';
+import type { Note } from './types';
+
+export function saveNote(visit: Visit, note: Note): Visit {
+  return { ...visit, notes: upsertById(visit.notes, note) };
+}
+
+export function removeNote(visit: Visit, noteId: string): Visit {
+  return { ...visit, notes: removeById(visit.notes, noteId) };
+}
+
+/** Reverses `removeNote(previous, noteId)` and keeps every edit made since. */
+export function restoreNote(visit: Visit, previous: Visit, noteId: string): Visit {
+  return { ...visit, notes: restoreById(visit.notes, previous.notes, noteId) };
+}

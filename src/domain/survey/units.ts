@@ -1,0 +1,119 @@
+import { removeById, updateById } from '../collections';
+import { findById, insertAt, restoreById } from './records';
+import type { IndoorUnit, IndoorUnitType, Room, System } from './types';
+
+export const MAX_INDOOR_UNITS = 64;
+
+const measurementKeys = [
+  'overrideW',
+  'routeLengthMm',
+  'heightDifferenceMm',
+  'trunkingMm',
+  'drainMm',
+  'ductLengthMm',
+  'ventCount',
+  'plenumCount',
+] as const;
+
+export function createUnit(id: string, unitType: IndoorUnitType, roomIds: string[]): IndoorUnit {
+  return {
+    id,
+    unitType,
+    roomIds,
+    overrideW: null,
+    routeLengthMm: null,
+    heightDifferenceMm: null,
+    trunkingMm: null,
+    condensate: 'gravity',
+    drainMm: null,
+    ductLengthMm: null,
+    ventCount: null,
+    plenumCount: null,
+    accessNote: '',
+  };
+}
+
+export function hasUnitInput(unit: IndoorUnit): boolean {
+  return unit.accessNote !== '' || measurementKeys.some((key) => unit[key] !== null);
+}
+
+/** Sets the units and resizes `jointSpacingsMm` to match, whatever the type of `system`. */
+export function setUnits(system: System, indoorUnits: IndoorUnit[]): System {
+  const jointSpacingsMm = indoorUnits.slice(2).map((_, index) => system.jointSpacingsMm[index] ?? null);
+  return { ...system, indoorUnits, jointSpacingsMm };
+}
+
+/** Appends an unmeasured unit with the type of the last unit. */
+export function addUnit(system: System, unitId: string, room: Room | undefined): System {
+  const unitType = system.indoorUnits[system.indoorUnits.length - 1]?.unitType ?? 'wall';
+  return setUnits(system, [...system.indoorUnits, createUnit(unitId, unitType, room ? [room.id] : [])]);
+}
+
+export function updateUnit(system: System, unitId: string, changes: Partial<IndoorUnit>): System {
+  const indoorUnits = updateById(system.indoorUnits, unitId, (unit) => ({ ...unit, ...changes }));
+  return { ...system, indoorUnits };
+}
+
+/** The index of the spacing that leads to the joint of `unitId`. The last two units share a joint. */
+function getSpacingIndex(system: System, unitId: string): number {
+  const unitIndex = system.indoorUnits.findIndex(({ id }) => id === unitId);
+  return Math.max(0, Math.min(unitIndex, system.jointSpacingsMm.length) - 1);
+}
+
+/** Also removes the spacing that leads to the unit's joint. */
+export function removeUnit(system: System, unitId: string): System {
+  const spacingIndex = getSpacingIndex(system, unitId);
+  const jointSpacingsMm = system.jointSpacingsMm.filter((_, index) => index !== spacingIndex);
+  return setUnits({ ...system, jointSpacingsMm }, removeById(system.indoorUnits, unitId));
+}
+
+/** Reverses `removeUnit(previous, unitId)` and keeps every edit made since. */
+export function restoreUnit(system: System, previous: System, unitId: string): System {
+  const spacingIndex = getSpacingIndex(previous, unitId);
+  const spacingMm = previous.jointSpacingsMm[spacingIndex] ?? null;
+  const jointSpacingsMm = insertAt(system.jointSpacingsMm, spacingIndex, [spacingMm]);
+  return setUnits(
+    { ...system, jointSpacingsMm },
+    restoreById(system.indoorUnits, previous.indoorUnits, unitId),
+  );
+}
+
+/** Moves a unit along the trunk. The spacings belong to the trunk, so they keep their order. */
+export function moveUnit(system: System, unitId: string, offset: -1 | 1): System {
+  const unit = findById(system.indoorUnits, unitId);
+  if (!unit) return system;
+  const index = Math.max(0, system.indoorUnits.indexOf(unit) + offset);
+  return { ...system, indoorUnits: insertAt(removeById(system.indoorUnits, unitId), index, [unit]) };
+}
+
+/** Copies everything but the rooms, the capacity override and the access note. */
+function copyInstallation(source: IndoorUnit, target: IndoorUnit): IndoorUnit {
+  const { id, roomIds, overrideW, accessNote } = target;
+  const unitType = roomIds.length > 1 ? target.unitType : source.unitType;
+  return { ...source, id, roomIds, overrideW, accessNote, unitType };
+}
+
+export function copyUnitToOthers(system: System, sourceId: string): System {
+  const source = findById(system.indoorUnits, sourceId);
+  if (!source) return system;
+  const indoorUnits = system.indoorUnits.map((unit) =>
+    unit === source ? unit : copyInstallation(source, unit),
+  );
+  return { ...system, indoorUnits };
+}
+
+/** Reverses `copyUnitToOthers(previous, sourceId)`. */
+export function restoreOtherUnits(system: System, previous: System, sourceId: string): System {
+  const indoorUnits = system.indoorUnits.map((unit) => {
+    const previousUnit = findById(previous.indoorUnits, unit.id);
+    return previousUnit && unit.id !== sourceId ? copyInstallation(previousUnit, unit) : unit;
+  });
+  return { ...system, indoorUnits };
+}
+
+export function copyPreviousUnit(system: System, unitId: string): System {
+  const source = system.indoorUnits[system.indoorUnits.findIndex(({ id }) => id === unitId) - 1];
+  if (!source) return system;
+  const indoorUnits = updateById(system.indoorUnits, unitId, (unit) => copyInstallation(source, unit));
+  return { ...system, indoorUnits };
+}
