@@ -1,6 +1,13 @@
 import { formatCount } from '../format';
 import { systemTypeLabels } from '../labels';
-import type { IndoorUnit, Room, Survey, System } from './types';
+import type { IndoorUnit, IndoorUnitType, Room, Survey, System } from './types';
+
+export const indoorUnitShortLabels: Record<IndoorUnitType, string> = {
+  wall: 'Wall',
+  cassette: 'Cassette',
+  ducted: 'Ducted',
+  floor: 'Floor',
+};
 
 /** "Multi-split, 3 rooms". */
 export function describeJob({ rooms, systems }: Survey): string {
