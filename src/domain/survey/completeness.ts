@@ -76,6 +76,14 @@ function checkRooms({ rooms }: Survey): ItemState {
   return createDoneItem('Rooms measured', formatCount(rooms.length, 'room'), target);
 }
 
+function findUnitWithoutRoom(systems: readonly System[]): SurveyTarget | null {
+  for (const system of systems) {
+    const unit = system.indoorUnits.find(({ roomIds }) => roomIds.length === 0);
+    if (unit) return { kind: 'system', systemId: system.id, unitId: unit.id };
+  }
+  return null;
+}
+
 function checkServedRooms(survey: Survey): ItemState {
   const title = 'Give every room a unit';
   if (survey.rooms.length === 0) return createOpenItem(title, 'Add a room first', newRoom);
@@ -85,7 +93,7 @@ function checkServedRooms(survey: Survey): ItemState {
     return createDoneItem('Every room has a unit', detail, getFirstSystemTarget(survey.systems));
   }
   const subject = otherRooms.length > 0 ? `${otherRooms.length + 1} rooms have` : `${firstRoom.name} has`;
-  return createOpenItem(title, `${subject} no unit yet`, newSystem);
+  return createOpenItem(title, `${subject} no unit yet`, findUnitWithoutRoom(survey.systems) ?? newSystem);
 }
 
 function findRouteGap(system: System, { rooms, systems }: Survey): ItemState | null {
