@@ -1,0 +1,43 @@
+export type DecimalMark = '.' | ',';
+
+const plainPattern = /^\d+(\.\d\d?)?$/;
+/** One separator before three digits, as in 1,299 or 1.299: a thousand, or one and a fraction. */
+const ambiguousPattern = /^[1-9]\d{0,2}[.,]\d{3}$/;
+/** Thousands can be grouped in threes, in India's twos, or not at all. */
+const patternsByMark = {
+  '.': /^(\d*|[1-9]\d{0,2}(?:(?:,\d{2,3})*,\d{3}|(?:[\s'’]\d{3})+))(?:\.(\d*))?$/,
+  ',': /^(\d*|[1-9]\d{0,2}(?:(?:\.\d{3})+|(?:[\s'’]\d{3})+))(?:,(\d*))?$/,
+};
+
+/** The decimal mark that `digits` must be using, or `undefined` if it has both readings or neither. */
+function findOwnDecimalMark(digits: string): DecimalMark | undefined {
+  const fitsPoint = patternsByMark['.'].test(digits);
+  if (fitsPoint === patternsByMark[','].test(digits)) return undefined;
+  return fitsPoint ? '.' : ',';
+}
+
+/** The distinct decimal marks that the numbers in `cells` prove. */
+export function listDecimalMarks(cells: string[]): DecimalMark[] {
+  const marks = cells.map((cell) => findOwnDecimalMark(/\d[\d.,]*/.exec(cell)?.[0] ?? ''));
+  return [...new Set(marks)].filter((mark) => mark !== undefined);
+}
+
+/**
+ * Reads unsigned `digits` as a count of 10^-`decimalCount`, rounded half up.
+ * `getDecimalMark` is called only if `digits` has two readings.
+ */
+export function parseNumber(
+  digits: string,
+  decimalCount: number,
+  getDecimalMark: () => DecimalMark,
+): number | undefined {
+  if (decimalCount >= 2 && plainPattern.test(digits)) return Math.round(Number(digits) * 10 ** decimalCount);
+  const match = ambiguousPattern.test(digits)
+    ? patternsByMark[getDecimalMark()].exec(digits)
+    : (patternsByMark['.'].exec(digits) ?? patternsByMark[','].exec(digits));
+  const whole = match?.[1]?.replace(/\D/g, '') ?? '';
+  const fraction = match?.[2] ?? '';
+  if (whole + fraction === '') return undefined;
+  const truncated = Number(whole + fraction.slice(0, decimalCount).padEnd(decimalCount, '0'));
+  return fraction.charAt(decimalCount) >= '5' ? truncated + 1 : truncated;
+}
