@@ -7,6 +7,7 @@ const platformProjects = ['ios', 'android'].map((platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/{src,dev}/**/*.test.tsx', '<rootDir>/*.test.tsx'],
+  transform: { '\\.mjs$': 'babel-jest' },
   setupFiles: ['<rootDir>/dev/testing/setUpNativeModules.ts'],
   setupFilesAfterEnv: ['<rootDir>/dev/testing/setUpTestingLibrary.ts'],
   transformIgnorePatterns: [
@@ -23,6 +24,7 @@ module.exports = {
       displayName: 'logic',
       testEnvironment: 'node',
       testMatch: ['<rootDir>/{src,dev}/**/*.test.ts'],
+      transform: { '\\.m?[jt]sx?$': 'babel-jest' },
       transformIgnorePatterns: [`/node_modules/(?!(${esModulePackages})/)`],
     },
     ...platformProjects,

@@ -99,6 +99,9 @@ export function createFileStorage(volume: FileVolume, settings: SettingsStore): 
           offset += chunk.length;
           return Promise.resolve(chunk);
         },
+        seek(offsetBytes) {
+          offset = offsetBytes;
+        },
         close: () => Promise.resolve(),
       };
     },

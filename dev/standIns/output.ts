@@ -28,7 +28,7 @@ export function createPrinter({ files, settings, outbox }: StandInContext): Prin
       if (settings.getState().isPrinterFailing) throw new Error('Printing failed: isPrinterFailing=true');
       const uri = await files.writeTemporary('print.pdf', PDF_HEADER + html);
       outbox.setState(({ printedHtml }) => ({ printedHtml: [...printedHtml, html] }));
-      return { uri, pageCount: 1 };
+      return { uri };
     },
   };
 }

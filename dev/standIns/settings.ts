@@ -17,6 +17,8 @@ export interface StandInSettings {
   isDiskFull: boolean;
   /** Delays each database read, print, image encoding and location fix. */
   delayMs: number;
+  /** Added to the time in the browser preview. */
+  clockOffsetMs: number;
 }
 
 export const defaultStandInSettings: StandInSettings = {
@@ -29,6 +31,7 @@ export const defaultStandInSettings: StandInSettings = {
   isPrinterFailing: false,
   isDiskFull: false,
   delayMs: 0,
+  clockOffsetMs: 0,
 };
 
 export type SettingsStore = StoreApi<StandInSettings>;

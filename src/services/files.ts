@@ -2,6 +2,7 @@ export interface FileReader {
   sizeBytes: number;
   /** Resolves to at most `byteCount` bytes, and to an empty array at the end of the file. */
   read(byteCount: number): Promise<Uint8Array>;
+  seek(offsetBytes: number): void;
   close(): Promise<void>;
 }
 

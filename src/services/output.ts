@@ -2,7 +2,7 @@ export interface Printer {
   /** CSS that a document must contain for this platform's A4 page margins. */
   pageCss: string;
   /** Writes an A4 PDF to the cache. Rejects after a timeout. */
-  printToPdf(html: string): Promise<{ uri: string; pageCount: number }>;
+  printToPdf(html: string): Promise<{ uri: string }>;
 }
 
 export interface MailDraft {
