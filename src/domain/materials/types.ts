@@ -1,4 +1,5 @@
 import type { PriceCategory, PriceUnit } from '../prices/types';
+import type { PipeSize } from '../survey/types';
 
 export const materialKeys = [
   'pipe_pair',
@@ -43,6 +44,12 @@ export interface MaterialLine {
   isOverridden: boolean;
   /** One line for the installer: "8 m + 10%, rounded up". */
   detail: string;
+  /** One sentence per run, unit or system that contributes to `calculatedQuantityMilli`. */
+  workings: string[];
+  /** `null` on unit lines and extra materials, which take no override. */
+  materialKey: MaterialKey | null;
+  /** The survey's size, on pipe lines. */
+  pipeSize: PipeSize | null;
 }
 
 export interface MaterialOverride {
@@ -50,6 +57,10 @@ export interface MaterialOverride {
   /** The calculated quantity when the override was made. */
   calculatedQuantityMilli: number;
   description: string;
+  materialKey: MaterialKey;
+  pipeSize: PipeSize | null;
+  /** The installer chose to keep the line although the survey no longer produces it. */
+  isKept: boolean;
 }
 
 /** A line added to the schedule from the price list (`sku` set) or by hand. */

@@ -1,5 +1,6 @@
+import type { SystemPlan } from '../capacity/systemPlans';
 import { getUnitCapacity, type UnitCapacities } from '../capacity/unitCapacity';
-import type { IndoorUnit, PipeSize, System } from '../survey/types';
+import type { PipeSize, System } from '../survey/types';
 import { selectPipeSize } from './pipeSizes';
 
 interface RunMeasurements {
@@ -16,7 +17,7 @@ export type PipeRun = RunMeasurements &
     | { kind: 'main' }
     /** From joint `spacingIndex + 1` to joint `spacingIndex + 2`. */
     | { kind: 'spacing'; spacingIndex: number }
-    | { kind: 'route'; indoorUnitId: string }
+    | { kind: 'route'; indoorUnitId: string; unitIndex: number }
   );
 
 export function countBranchJoints(system: System): number {
@@ -46,9 +47,11 @@ function sumDownstream(capacitiesW: readonly (number | null)[]): (number | null)
   return sums;
 }
 
-/** The main, the spacings, then the routes, each sized by the table on the capacity that it feeds. */
-export function listPipeRuns(system: System, getCapacityW: (unit: IndoorUnit) => number | null): PipeRun[] {
-  const capacitiesW = system.indoorUnits.map(getCapacityW);
+/**
+ * The main, the spacings, then the routes, each sized by the table on the capacity that it feeds.
+ * `capacitiesW` is in the order of `system.indoorUnits`.
+ */
+export function listPipeRuns(system: System, capacitiesW: readonly (number | null)[]): PipeRun[] {
   const downstreamW = sumDownstream(capacitiesW);
   const runs: PipeRun[] = [];
   if (hasMain(system)) {
@@ -68,14 +71,17 @@ export function listPipeRuns(system: System, getCapacityW: (unit: IndoorUnit) =>
   }
   system.indoorUnits.forEach((unit, index) => {
     const measurements = measureRun(`route:${unit.id}`, unit.routeLengthMm, capacitiesW[index] ?? null);
-    runs.push({ kind: 'route', indoorUnitId: unit.id, ...measurements });
+    runs.push({ kind: 'route', indoorUnitId: unit.id, unitIndex: index, ...measurements });
   });
   return runs;
 }
 
 /** The runs as the survey sizes them: on required capacities. */
 export function listSurveyPipeRuns(system: System, capacities: UnitCapacities): PipeRun[] {
-  return listPipeRuns(system, (unit) => getUnitCapacity(capacities, unit.id).requiredW);
+  return listPipeRuns(
+    system,
+    system.indoorUnits.map((unit) => getUnitCapacity(capacities, unit.id).requiredW),
+  );
 }
 
 /** The pipe length from the outdoor unit to each indoor unit. An unmeasured run counts as zero. */
@@ -87,4 +93,16 @@ export function measureUnitDistancesMm(system: System): number[] {
     if (index >= 1 && index <= spacingCount) trunkMm += system.jointSpacingsMm[index - 1] ?? 0;
     return trunkMm + (unit.routeLengthMm ?? 0);
   });
+}
+
+/** "Lounge", "VRF main", "VRF joints 1–2". */
+export function getRunName(run: PipeRun, plan: SystemPlan): string {
+  switch (run.kind) {
+    case 'main':
+      return `${plan.name} main`;
+    case 'spacing':
+      return `${plan.name} joints ${run.spacingIndex + 1}–${run.spacingIndex + 2}`;
+    case 'route':
+      return plan.units[run.unitIndex]?.name ?? plan.name;
+  }
 }

@@ -1,0 +1,114 @@
+import { removeById } from '../collections';
+import { omitKey } from '../materials/omitKey';
+import { upsertById } from '../survey/records';
+import { getCalculatedValues, getCustomSourceKey } from './applyLineEdits';
+import type {
+  CustomLine,
+  LineEdit,
+  LineOverrides,
+  OrphanedEdit,
+  QuoteLine,
+  QuoteVariant,
+  VariantEdits,
+} from './types';
+
+/** `unitPriceMinor` is `null` to leave a line that has no price row without a price. */
+export interface LineInput {
+  description: string;
+  quantityMilli: number;
+  unitPriceMinor: number | null;
+}
+
+function setEdits(variant: QuoteVariant, changes: Partial<VariantEdits>): QuoteVariant {
+  return { ...variant, edits: { ...variant.edits, ...changes } };
+}
+
+export function findLine({ result }: QuoteVariant, sourceKey: string): QuoteLine | undefined {
+  return [...result.lines, ...result.removedLines].find((line) => line.sourceKey === sourceKey);
+}
+
+export function findCustomLine(variant: QuoteVariant, sourceKey: string): CustomLine | undefined {
+  return variant.edits.customLines.find(({ id }) => getCustomSourceKey(id) === sourceKey);
+}
+
+export function resetLine(variant: QuoteVariant, sourceKey: string): QuoteVariant {
+  return setEdits(variant, { lines: omitKey(variant.edits.lines, sourceKey) });
+}
+
+/** Any change also accepts the line's current calculated values as the edit's baseline. */
+function changeLineEdit(variant: QuoteVariant, line: QuoteLine, changes: Partial<LineEdit>): QuoteVariant {
+  const edit: LineEdit = {
+    overrides: {},
+    isRemoved: false,
+    ...variant.edits.lines[line.sourceKey],
+    ...changes,
+    baseline: getCalculatedValues(line),
+  };
+  const isEmpty = !edit.isRemoved && Object.keys(edit.overrides).length === 0;
+  if (isEmpty) return resetLine(variant, line.sourceKey);
+  return setEdits(variant, { lines: { ...variant.edits.lines, [line.sourceKey]: edit } });
+}
+
+/** Stores only the values that differ from the calculated ones, so that the others keep following the survey. */
+export function editLine(variant: QuoteVariant, line: QuoteLine, input: LineInput): QuoteVariant {
+  const calculated = getCalculatedValues(line);
+  const hasPriceRow = line.unitCostMinor !== null;
+  const isRequirement = !hasPriceRow && input.description === line.equipment?.requirement;
+  const overrides: LineOverrides = {};
+  if (input.description !== calculated.description && !isRequirement)
+    overrides.description = input.description;
+  if (input.quantityMilli !== calculated.quantityMilli) overrides.quantityMilli = input.quantityMilli;
+  if (input.unitPriceMinor !== null && (!hasPriceRow || input.unitPriceMinor !== calculated.unitPriceMinor)) {
+    overrides.unitPriceMinor = input.unitPriceMinor;
+  }
+  return changeLineEdit(variant, line, { overrides });
+}
+
+export function markNotCharged(variant: QuoteVariant, line: QuoteLine): QuoteVariant {
+  const overrides = { ...variant.edits.lines[line.sourceKey]?.overrides, unitPriceMinor: 0 };
+  return changeLineEdit(variant, line, { overrides });
+}
+
+export function setLineRemoved(variant: QuoteVariant, line: QuoteLine, isRemoved: boolean): QuoteVariant {
+  return changeLineEdit(variant, line, { isRemoved });
+}
+
+/** Keeps an edit whose calculated values have moved. */
+export function confirmLineEdit(variant: QuoteVariant, line: QuoteLine): QuoteVariant {
+  return changeLineEdit(variant, line, {});
+}
+
+export function saveCustomLine(variant: QuoteVariant, line: CustomLine): QuoteVariant {
+  return setEdits(variant, { customLines: upsertById(variant.edits.customLines, line) });
+}
+
+export function removeCustomLine(variant: QuoteVariant, customLineId: string): QuoteVariant {
+  return setEdits(variant, { customLines: removeById(variant.edits.customLines, customLineId) });
+}
+
+/** `null` returns to the automatic match. */
+export function swapUnit(variant: QuoteVariant, sourceKey: string, sku: string | null): QuoteVariant {
+  const swaps = omitKey(variant.edits.swaps, sourceKey);
+  return setEdits(variant, { swaps: sku === null ? swaps : { ...swaps, [sourceKey]: sku } });
+}
+
+export function discardOrphanedEdit(variant: QuoteVariant, { kind, sourceKey }: OrphanedEdit): QuoteVariant {
+  return kind === 'swap' ? swapUnit(variant, sourceKey, null) : resetLine(variant, sourceKey);
+}
+
+/** A removal or a swap has no line to keep. */
+export function canKeepOrphanedEdit(variant: QuoteVariant, { kind, sourceKey }: OrphanedEdit): boolean {
+  return kind === 'line' && variant.edits.lines[sourceKey]?.isRemoved === false;
+}
+
+/** Turns the edit into a custom line with the values that it last had. */
+export function keepOrphanedEdit(
+  variant: QuoteVariant,
+  { sourceKey }: OrphanedEdit,
+  customLineId: string,
+): QuoteVariant {
+  const edit = variant.edits.lines[sourceKey];
+  if (!edit) return variant;
+  const line = { ...edit.baseline, ...edit.overrides, id: customLineId, unitCostMinor: null };
+  return saveCustomLine(resetLine(variant, sourceKey), line);
+}

@@ -1,0 +1,45 @@
+import { formatKilowatts, formatQuantity } from '../format';
+import { describeFailedLimit } from '../matching/describeLimits';
+import { limitSeverities } from '../matching/limits';
+import type { UnitSlot } from '../matching/unitSlots';
+import { createCheck } from './surveyChecks';
+import type { FailedCheck, QuoteLine, SystemReport } from './types';
+
+/**
+ * A unit without a match, or a swapped unit that is too small. `unmatchedKeys` holds the equipment lines
+ * that have no price. Removing such a line does not resolve it, since the system would lack a unit.
+ */
+export function checkUnitSlot(slot: UnitSlot, unmatchedKeys: ReadonlySet<string>): FailedCheck[] {
+  const { match, name, requiredW, minimumW, systemId } = slot;
+  // `checkSurvey` reports a unit whose capacity is unknown.
+  if (requiredW === null || minimumW === null) return [];
+  const subject = { sourceKey: match.sourceKey, systemId };
+  if (unmatchedKeys.has(match.sourceKey)) {
+    const message = `${name} needs ${formatKilowatts(requiredW)}. ${match.reason}.`;
+    return [createCheck('error', 'no_matching_unit', message, subject)];
+  }
+  if (!match.isSwapped || !match.item || match.item.capacityW >= minimumW) return [];
+  const { sku, capacityW } = match.item;
+  const message = `${name} needs at least ${formatKilowatts(minimumW)}, but ${sku} gives ${formatKilowatts(capacityW)}.`;
+  return [createCheck('warning', 'unit_undersized', message, subject)];
+}
+
+export function checkSystemReport(report: SystemReport): FailedCheck[] {
+  const { name, systemId, outdoorSku, outdoorSourceKey: sourceKey } = report;
+  return report.limits
+    .filter((limit) => limit.status === 'failed')
+    .map((limit) => {
+      const message = `${name}: ${describeFailedLimit(limit, outdoorSku ?? 'the outdoor unit')}`;
+      return createCheck(limitSeverities[limit.code], limit.code, message, { sourceKey, systemId });
+    });
+}
+
+/** A line without a `priceTarget` is pipe of an unknown size, which `checkSurvey` reports. */
+export function checkPrices(lines: readonly QuoteLine[]): FailedCheck[] {
+  return lines.flatMap(({ pricing, priceTarget, sourceKey, description, quantityMilli, unit }) => {
+    if (pricing !== 'unpriced' || !priceTarget) return [];
+    const code = 'unitType' in priceTarget ? 'missing_labour' : 'unpriced_material';
+    const message = `${description} (${formatQuantity(quantityMilli, unit)}) has no price.`;
+    return [createCheck('error', code, message, { sourceKey })];
+  });
+}

@@ -1,0 +1,72 @@
+import { removeById, updateById } from '../collections';
+import { restoreById } from '../survey/records';
+import { normalizeBrand } from '../text';
+import type { Visit } from '../visit/types';
+import type { Discount, QuoteVariant, VariantSettings } from './types';
+
+const variantSettingKeys = ['currency', 'taxRateMilliPercent', 'depositMilliPercent'] as const;
+
+export function includesBrand(brands: readonly string[], brand: string): boolean {
+  return brands.some((candidate) => normalizeBrand(candidate) === normalizeBrand(brand));
+}
+
+export function listQuotedBrands(visit: Pick<Visit, 'variants'>): string[] {
+  return visit.variants.map((variant) => variant.brand);
+}
+
+/** A visit has one variant per brand, so this ignores a second. */
+export function addVariant(visit: Visit, variant: QuoteVariant): Visit {
+  if (includesBrand(listQuotedBrands(visit), variant.brand)) return visit;
+  return { ...visit, variants: [...visit.variants, variant] };
+}
+
+export function updateVariant(
+  visit: Visit,
+  variantId: string,
+  update: (variant: QuoteVariant) => QuoteVariant,
+): Visit {
+  return { ...visit, variants: updateById(visit.variants, variantId, update) };
+}
+
+export function removeVariant(visit: Visit, variantId: string): Visit {
+  return { ...visit, variants: removeById(visit.variants, variantId) };
+}
+
+/** Marks `variantId` as the only offered variant. `null` withdraws the offer. */
+export function offerVariant(visit: Visit, variantId: string | null): Visit {
+  const variants = visit.variants.map((variant) => {
+    const isOffered = variant.id === variantId;
+    return variant.isOffered === isOffered ? variant : { ...variant, isOffered };
+  });
+  return { ...visit, variants };
+}
+
+/** Reverses `removeVariant`. A variant that was offered or added for the same brand since then wins. */
+export function restoreVariant(
+  visit: Visit,
+  previousVariants: readonly QuoteVariant[],
+  variant: QuoteVariant,
+): Visit {
+  if (includesBrand(listQuotedBrands(visit), variant.brand)) return visit;
+  const restoredVisit = { ...visit, variants: restoreById(visit.variants, previousVariants, variant.id) };
+  const offeredVariant = visit.variants.find(({ isOffered }) => isOffered);
+  return offeredVariant ? offerVariant(restoredVisit, offeredVariant.id) : restoredVisit;
+}
+
+/** Records each changed setting as the installer's own, so that a price update keeps it. */
+export function setVariantTerms(
+  variant: QuoteVariant,
+  settings: VariantSettings,
+  discount: Discount | null,
+): QuoteVariant {
+  const changedKeys = variantSettingKeys.filter((key) => settings[key] !== variant[key]);
+  const changes: Partial<VariantSettings> = Object.fromEntries(
+    changedKeys.map((key) => [key, settings[key]]),
+  );
+  return {
+    ...variant,
+    ...changes,
+    discount,
+    edits: { ...variant.edits, settings: { ...variant.edits.settings, ...changes } },
+  };
+}
