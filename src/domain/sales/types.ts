@@ -35,6 +35,8 @@ export interface QuoteRevision {
   quotation: Quotation;
   sentAt: number | null;
   decision: QuoteDecision | null;
+  /** The installer started the next revision without changing a figure, for new dates or terms. */
+  isSuperseded: boolean;
 }
 
 export type DocumentKind =
@@ -51,6 +53,8 @@ export interface StoredDocument {
   /** `null` for a document without a quotation. */
   revisionNumber: number | null;
   totalMinor: number | null;
+  /** A hash of what was printed. A document is stale when the visit gives a different one. */
+  fingerprint: string;
   isDraft: boolean;
   /** A sent or signed document is never replaced. */
   isFrozen: boolean;

@@ -1,0 +1,17 @@
+import type { Visit } from '../visit/types';
+import { getCurrentRevision } from './quotation';
+
+/**
+ * Prepares the visit for the acceptance of one variant. An option printed on the current revision is
+ * accepted as it was sent. Any other variant becomes the offered one, which starts the next revision.
+ */
+export function selectOption(visit: Visit, variantId: string): Visit {
+  const quotation = getCurrentRevision(visit)?.quotation;
+  if (quotation?.includesOptions && quotation.variants.some((variant) => variant.id === variantId))
+    return visit;
+  const variants = visit.variants.map((variant) => {
+    const isOffered = variant.id === variantId;
+    return variant.isOffered === isOffered ? variant : { ...variant, isOffered };
+  });
+  return { ...visit, variants };
+}
