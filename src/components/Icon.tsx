@@ -1,0 +1,17 @@
+import MaterialIcons from '@expo/vector-icons/MaterialIcons';
+import type { ReactElement } from 'react';
+
+import { theme } from '../constants/theme';
+
+export type IconName = keyof typeof MaterialIcons.glyphMap;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: string;
+}
+
+/** Decorative: the control or text beside it carries the label. */
+export function Icon({ name, size = 24, color = theme.colors.navy }: IconProps): ReactElement {
+  return <MaterialIcons name={name} size={size} color={color} aria-hidden />;
+}
