@@ -1,0 +1,28 @@
+import { escapeMarkup } from '../domain/media/svg';
+
+/** Markup that is safe to emit. Only `html` and `trustMarkup` create it. */
+export interface Html {
+  readonly markup: string;
+}
+
+/** `null` and `false` emit nothing, so that a template can hold a condition. */
+export type HtmlValue = Html | string | number | null | false | readonly HtmlValue[];
+
+function serializeValue(value: HtmlValue): string {
+  if (value === null || value === false) return '';
+  if (typeof value === 'number') return String(value);
+  if (typeof value === 'string') return escapeMarkup(value);
+  return 'markup' in value ? value.markup : value.map(serializeValue).join('');
+}
+
+/** Escapes every interpolated string, for element content and for quoted attribute values. */
+export function html(literals: TemplateStringsArray, ...values: HtmlValue[]): Html {
+  return {
+    markup: literals.map((literal, index) => literal + serializeValue(values[index] ?? null)).join(''),
+  };
+}
+
+/** Emits `markup` unescaped. Any text in it that a user entered must be escaped already. */
+export function trustMarkup(markup: string): Html {
+  return { markup };
+}

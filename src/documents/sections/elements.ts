@@ -1,0 +1,76 @@
+import { html, type Html, type HtmlValue } from '../html';
+
+export interface Column<Row> {
+  title: string;
+  widthPercent: number;
+  isNumeric?: boolean;
+  renderCell: (row: Row) => HtmlValue;
+}
+
+export type Fact = readonly [label: string, value: HtmlValue];
+
+/** Text that a user typed. It keeps its line breaks, and right-to-left text cannot reorder its neighbours. */
+export function renderUserText(text: string): Html {
+  return html`<bdi>${text.trim()}</bdi>`;
+}
+
+/** One paragraph for each text that is not blank. */
+export function renderParagraphs(texts: readonly string[]): Html[] {
+  return texts.filter((text) => text.trim()).map((text) => html`<p>${renderUserText(text)}</p>`);
+}
+
+export function renderSection(title: string, content: HtmlValue): Html {
+  return html`<section>
+    <h2>${title}</h2>
+    ${content}
+  </section>`;
+}
+
+/** `null` when `text` is blank. */
+export function renderTextSection(title: string, text: string): Html | null {
+  return text.trim() ? renderSection(title, renderParagraphs([text])) : null;
+}
+
+/** Labelled values side by side. */
+export function renderFacts(facts: readonly Fact[]): Html {
+  const items = facts.map(
+    ([label, value]) =>
+      html`<div class="fact">
+        <div class="label">${label}</div>
+        ${value}
+      </div>`,
+  );
+  return html`<div class="facts">${items}</div>`;
+}
+
+/** `null` when there are no `rows`. */
+export function renderTable<Row>(columns: readonly Column<Row>[], rows: readonly Row[]): Html | null {
+  if (rows.length === 0) return null;
+  const getClassName = (column: Column<Row>): string => (column.isNumeric ? 'number' : '');
+  const headerCells = columns.map(
+    (column) =>
+      html`<th class="${getClassName(column)}" style="width: ${column.widthPercent}%">${column.title}</th>`,
+  );
+  const renderCells = (row: Row): Html[] =>
+    columns.map((column) => html`<td class="${getClassName(column)}">${column.renderCell(row)}</td>`);
+  return html`<table>
+    <thead>
+      <tr>
+        ${headerCells}
+      </tr>
+    </thead>
+    <tbody>
+      ${rows.map(
+        (row) =>
+          html`<tr>
+            ${renderCells(row)}
+          </tr>`,
+      )}
+    </tbody>
+  </table>`;
+}
+
+/** A cell's text, with smaller `detail` beneath it unless that is empty. */
+export function renderDetailedCell(text: string, detail: string | null | undefined): Html {
+  return html`${renderUserText(text)}${detail ? html`<div class="small">${renderUserText(detail)}</div>` : null}`;
+}
