@@ -12,7 +12,7 @@ export const limitLabels: Record<LimitCode, string> = {
 };
 
 /** Whole percent, with a decimal only where a failed ratio would otherwise read as its limit. */
-export function formatRatio({ value, min, max, status }: LimitCheck): string {
+function formatRatio({ value, min, max, status }: LimitCheck): string {
   const wholeMilliPercent = scaleRounded(value, 1, MILLI) * MILLI;
   const readsAsLimit = status === 'failed' && (wholeMilliPercent === min || wholeMilliPercent === max);
   return formatPercent(readsAsLimit ? scaleRounded(value, 1, 10) * 10 : wholeMilliPercent);
@@ -74,4 +74,22 @@ export function summarizeFailedLimit({ code, value, ...limits }: LimitCheck): st
     case 'pipe_length_below_minimum':
       return `Route under ${formatMetres(min)}`;
   }
+}
+
+/** How much of its maximum a check uses. `null` for a check that has no maximum. */
+export function getLimitFraction({ value, max }: LimitCheck): number | null {
+  if (max === null) return null;
+  return max === 0 ? Math.sign(value) : value / max;
+}
+
+/** "3 of 4 ports · 94% connected". Blank for a system with one indoor unit. */
+export function describeConnection(checks: readonly LimitCheck[]): string {
+  return checks
+    .flatMap((check) => {
+      if (check.code === 'connection_ratio_out_of_range') return [`${formatRatio(check)} connected`];
+      return check.code === 'too_many_indoor_units' && check.max !== null
+        ? [`${check.value} of ${check.max} ports`]
+        : [];
+    })
+    .join(' · ');
 }

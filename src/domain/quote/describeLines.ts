@@ -1,0 +1,86 @@
+import { formatMoney, formatPercent, formatQuantity } from '../format';
+import { MILLI } from '../numbers';
+import type { LineChange } from './lineChanges';
+import { calculateLineTotal } from './totals';
+import type { LineValues, Markup, QuoteLine } from './types';
+
+/** "14 m × £9.59", or the price alone for one piece. */
+export function formatLineFigures(
+  { quantityMilli, unit, unitPriceMinor }: LineValues,
+  currency: string,
+): string {
+  const price = formatMoney(unitPriceMinor, currency);
+  const isOnePiece = quantityMilli === MILLI && (unit === 'each' || unit === 'job');
+  return isOnePiece ? price : `${formatQuantity(quantityMilli, unit)} × ${price}`;
+}
+
+export function formatLineTotal({ pricing, totalMinor }: QuoteLine, currency: string): string {
+  if (pricing === 'priced') return formatMoney(totalMinor, currency);
+  return pricing === 'not_charged' ? 'Not charged' : 'No price';
+}
+
+/** "+£12.00", "−£3.50". */
+export function formatDifference(differenceMinor: number, currency: string): string {
+  return `${differenceMinor > 0 ? '+' : ''}${formatMoney(differenceMinor, currency)}`;
+}
+
+/** The caption under a line's description. */
+export function describeLine(line: QuoteLine, currency: string): string {
+  const { equipment, location, pricing, quantityMilli } = line;
+  if (equipment && pricing === 'unmatched') {
+    return `${location} · ${equipment.requirement}. ${line.workings.join('. ')}`;
+  }
+  const figures =
+    pricing === 'priced' ? formatLineFigures(line, currency) : formatQuantity(quantityMilli, line.unit);
+  const isFiguresRedundant = quantityMilli === MILLI && (line.unit === 'each' || line.unit === 'job');
+  return [isFiguresRedundant ? line.sku : figures, location].filter(Boolean).join(' · ');
+}
+
+/** "NV-W25 at £337.35" for another row, else the figures that differ. */
+export function describeOtherValues(other: LineValues, values: LineValues, currency: string): string {
+  if (other.sku !== values.sku) {
+    return other.sku === null
+      ? 'without a price'
+      : `${other.sku} at ${formatMoney(calculateLineTotal(other), currency)}`;
+  }
+  const isOnlyQuantity =
+    other.unitPriceMinor === values.unitPriceMinor && other.quantityMilli !== values.quantityMilli;
+  return isOnlyQuantity
+    ? formatQuantity(other.quantityMilli, other.unit)
+    : formatLineFigures(other, currency);
+}
+
+/** "Was 12 m", "New". */
+export function describeChange({ previous, current }: LineChange, currency: string): string {
+  if (!previous) return 'New';
+  if (!current) return `No longer needed · was ${formatLineFigures(previous, currency)}`;
+  return `Was ${describeOtherValues(previous, current, currency)}`;
+}
+
+/** "Changed by you · calculated 14 m". `null` for a line without an edit. */
+export function describeEdit(line: QuoteLine, currency: string): string | null {
+  const { calculated, unitCostMinor, quantityMilli, unitPriceMinor } = line;
+  if (!calculated) return null;
+  if (unitCostMinor === null) return line.pricing === 'priced' ? 'Priced by you' : 'Changed by you';
+  const hasSameFigures =
+    calculated.quantityMilli === quantityMilli && calculated.unitPriceMinor === unitPriceMinor;
+  return hasSameFigures
+    ? 'Reworded by you'
+    : `Changed by you · calculated ${describeOtherValues(calculated, line, currency)}`;
+}
+
+function describeMarkupSource(source: Markup['source']): string {
+  if (source === 'item') return 'the row’s own mark-up';
+  return source === 'default' ? 'your default mark-up' : `the mark-up rule for ${source}`;
+}
+
+/** The price row and mark-up behind a line. The cost and the percentage appear only if `showsCost`. */
+export function explainPrice(line: QuoteLine, currency: string, showsCost: boolean): string[] {
+  const { sku, markup, unitCostMinor } = line;
+  if (markup === null || unitCostMinor === null) return [];
+  const source = sku === null ? 'The cost that you entered' : `Price list row ${sku}`;
+  const price = formatMoney((line.calculated ?? line).unitPriceMinor, currency);
+  if (!showsCost) return [`${source}: ${price}`];
+  const rate = `${formatPercent(markup.milliPercent)} (${describeMarkupSource(markup.source)})`;
+  return [source, `Cost ${formatMoney(unitCostMinor, currency)} + ${rate} = ${price}`];
+}
