@@ -5,7 +5,7 @@ import { theme, type Tone } from '../constants/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
-interface PillProps {
+export interface PillProps {
   label: string;
   tone?: Tone;
   icon?: IconName;
