@@ -21,7 +21,10 @@ export async function queryColumn(connection: SqlConnection, sql: string): Promi
 }
 
 export function listTables(connection: SqlConnection): Promise<string[]> {
-  return queryColumn(connection, `SELECT name FROM sqlite_master WHERE type = 'table' AND name NOT GLOB 'sqlite_*' ORDER BY name`);
+  return queryColumn(
+    connection,
+    `SELECT name FROM sqlite_master WHERE type = 'table' AND name NOT GLOB 'sqlite_*' ORDER BY name`,
+  );
 }
 
 export async function listArchivedTables(connection: SqlConnection): Promise<string[]> {
@@ -31,7 +34,9 @@ export async function listArchivedTables(connection: SqlConnection): Promise<str
 /** `rowSizes` holds `[rowid, characterCount]` pairs. A page has at least one row, however large. */
 function countPageRows(rowSizes: unknown[][]): number {
   let characterCount = 0;
-  const lastIndex = rowSizes.findIndex(([, size]) => (characterCount += Number(size)) >= MAX_PAGE_CHARACTER_COUNT);
+  const lastIndex = rowSizes.findIndex(
+    ([, size]) => (characterCount += Number(size)) >= MAX_PAGE_CHARACTER_COUNT,
+  );
   return lastIndex === -1 ? rowSizes.length : lastIndex + 1;
 }
 
@@ -49,7 +54,10 @@ export async function readTablePages(
 
   let lastRowId = Number.MIN_SAFE_INTEGER;
   for (;;) {
-    const rowSizes = await connection.query(`SELECT rowid, ${rowSize} ${range}`, [lastRowId, MAX_PAGE_ROW_COUNT]);
+    const rowSizes = await connection.query(`SELECT rowid, ${rowSize} ${range}`, [
+      lastRowId,
+      MAX_PAGE_ROW_COUNT,
+    ]);
     if (rowSizes.length === 0) return;
     const rowCount = countPageRows(rowSizes);
     const rows = await connection.query(`SELECT ${quotedColumns.join(', ')} ${range}`, [lastRowId, rowCount]);
@@ -58,7 +66,10 @@ export async function readTablePages(
   }
 }
 
-export async function insertTablePage(connection: SqlConnection, { table, columns, rows }: TablePage): Promise<void> {
+export async function insertTablePage(
+  connection: SqlConnection,
+  { table, columns, rows }: TablePage,
+): Promise<void> {
   if (rows.some((row) => row.length !== columns.length)) {
     throw new BackupError('damaged', `a row of table=${table} does not have ${columns.length} values`);
   }

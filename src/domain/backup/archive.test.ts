@@ -9,13 +9,13 @@ const manifest: Manifest = {
   formatVersion: 1,
   schemaVersion: 1,
   createdAt: 0,
+  lastQuoteNumber: 0,
   contents: {
     companyName: '',
     visitCount: 1,
     photoCount: 1,
     drawingCount: 0,
     documentCount: 0,
-    priceItemCount: 0,
   },
 };
 const page: TablePage = { table: 'visits', columns: ['id', 'total', 'note'], rows: [['Émile', 1.5, null]] };

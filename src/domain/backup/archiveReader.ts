@@ -12,6 +12,7 @@ import {
   tablePageSchema,
   versionsSchema,
   type Manifest,
+  type ReportProgress,
   type TablePage,
 } from './format';
 import { assertRelativePath, assertStoredPath } from './paths';
@@ -78,19 +79,16 @@ export async function openArchive(source: ByteSource, latestSchemaVersion: numbe
   };
 }
 
-/** Reads every entry. `onProgress` receives the fraction of entries that are verified. */
-export async function verifyArchive(
-  archive: ArchiveReader,
-  onProgress: (fraction: number) => Promise<void>,
-): Promise<void> {
+/** Reads every entry. */
+export async function verifyArchive(archive: ArchiveReader, reportProgress: ReportProgress): Promise<void> {
   const entryCount = archive.pageNames.length + archive.filePaths.length;
   let verifiedCount = 0;
   for (const pageName of archive.pageNames) {
     await archive.readPage(pageName);
-    await onProgress(++verifiedCount / entryCount);
+    await reportProgress(++verifiedCount / entryCount);
   }
   for (const path of archive.filePaths) {
     await archive.streamFile(path, () => undefined);
-    await onProgress(++verifiedCount / entryCount);
+    await reportProgress(++verifiedCount / entryCount);
   }
 }

@@ -1,13 +1,19 @@
-/** `damaged` covers truncation, checksum mismatches and rows that the schema rejects. */
-export type BackupFault = 'foreign' | 'damaged' | 'newer' | 'unsafe_path';
+import { UserFacingError } from '../errors';
 
-/** An archive that is refused. Nothing has been changed when this is thrown. */
-export class BackupError extends Error {
+const faultMessages = {
+  foreign: 'This file is not a Lineset backup. Choose a file whose name starts with “Lineset backup”.',
+  damaged: 'This backup is incomplete or damaged. Download it again, or choose another.',
+  newer: 'This backup was made by a newer version of Lineset. Update the app, then try again.',
+  unsafe_path: 'This backup names files outside Lineset’s own storage, so it cannot be trusted.',
+};
+
+/** An archive that is refused. `detail` is the technical reason. */
+export class BackupError extends UserFacingError {
   constructor(
-    readonly fault: BackupFault,
-    detail: string,
+    readonly fault: keyof typeof faultMessages,
+    readonly detail: string,
     options?: ErrorOptions,
   ) {
-    super(`Backup archive refused: fault=${fault}, ${detail}`, options);
+    super(faultMessages[fault], options);
   }
 }

@@ -8,6 +8,8 @@ export const FILE_ENTRY_PREFIX = 'files/';
 /** A JSON entry is read into memory whole. */
 export const MAX_JSON_ENTRY_BYTES = 64 * 1024 * 1024;
 
+export const CHUNK_SIZE_BYTES = 256 * 1024;
+
 const countSchema = z.number().int().nonnegative();
 
 /** The fields that every format version keeps, so that any release can recognize a newer archive. */
@@ -18,13 +20,13 @@ export const versionsSchema = z.object({
 
 export const manifestSchema = versionsSchema.extend({
   createdAt: countSchema,
+  lastQuoteNumber: countSchema,
   contents: z.object({
     companyName: z.string(),
     visitCount: countSchema,
     photoCount: countSchema,
     drawingCount: countSchema,
     documentCount: countSchema,
-    priceItemCount: countSchema,
   }),
 });
 
@@ -40,3 +42,6 @@ export const tablePageSchema = z.object({
 export type Manifest = z.infer<typeof manifestSchema>;
 export type BackupContents = Manifest['contents'];
 export type TablePage = z.infer<typeof tablePageSchema>;
+
+/** Receives a fraction from 0 to 1. It is awaited, so it can let the screen update, or reject to cancel. */
+export type ReportProgress = (fraction: number) => Promise<void>;

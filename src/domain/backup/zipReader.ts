@@ -6,6 +6,7 @@
  */
 import { strFromU8, ZipPassThrough } from 'fflate';
 import { BackupError } from './backupError';
+import { CHUNK_SIZE_BYTES } from './format';
 
 export interface ByteSource {
   sizeBytes: number;
@@ -26,7 +27,6 @@ const ZIP64_END_RECORD = { signature: 0x06064b50, sizeBytes: 56 };
 const ZIP64_LOCATOR_SIZE_BYTES = 20;
 /** A 32-bit field with this value is stored in a Zip64 record. */
 const ZIP64_MARKER = 0xffffffff;
-const CHUNK_SIZE_BYTES = 256 * 1024;
 
 async function readRange(source: ByteSource, offset: number, byteCount: number): Promise<Uint8Array> {
   if (offset < 0 || offset + byteCount > source.sizeBytes) {
