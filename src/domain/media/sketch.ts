@@ -1,8 +1,8 @@
 import { buildPolylinePath, buildRectanglePath, createPathShape, type Shape } from './shapes';
 import type { CanvasSize } from './types';
 
-export const sketchSize: CanvasSize = { width: 1200, height: 1200 };
-export const SKETCH_GRID_SPACING = 50;
+export const sketchSize: CanvasSize = { width: 1200, height: 1400 };
+const SKETCH_GRID_SPACING = 50;
 
 const PAPER_COLOR = '#FFFFFF';
 const GRID_COLOR = '#DDE4EE';
