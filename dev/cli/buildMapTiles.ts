@@ -87,8 +87,11 @@ function splitIntoTiles(
       min[axis] = index * extent;
       max[axis] = (index + 1) * extent;
       // d3 ignores the last point of a ring, and does not emit it.
-      const coordinates = type === 'Polygon' ? source.map((ring) => [...ring, ...ring.slice(0, 1)]) : source;
-      strips.push([index, projectLines({ type, coordinates }, geoIdentity().clipExtent([min, max]))]);
+      const geometry =
+        type === 'Polygon'
+          ? { type, coordinates: source.map((ring) => [...ring, ...ring.slice(0, 1)]) }
+          : { type, coordinates: source };
+      strips.push([index, projectLines(geometry, geoIdentity().clipExtent([min, max]))]);
     }
     return strips;
   };

@@ -99,7 +99,7 @@ export function DrawingCanvas(props: DrawingCanvasProps): ReactElement {
       {(scale) => (
         <GestureDetector gesture={createPan(scale)}>
           <View style={styles.fill} accessible role="img" aria-label={accessibilityLabel}>
-            <View ref={surfaceRef} style={styles.fill} collapsable={false}>
+            <View ref={surfaceRef} style={[styles.fill, styles.surface]} collapsable={false}>
               {children}
               <MarkLayer
                 width={size.width}
@@ -117,4 +117,5 @@ export function DrawingCanvas(props: DrawingCanvasProps): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1, overflow: 'hidden' },
+  surface: { pointerEvents: 'none' },
 });

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
 
 import { Banner } from '../../components/Banner';
 import { ListRow } from '../../components/ListRow';
@@ -10,6 +11,7 @@ import type { PhotoTag } from '../../domain/media/photos';
 import { useServices, useStores } from '../../store/context';
 import type { PhotoSource } from '../../store/photoStore';
 import { useVisitId } from '../../store/useVisit';
+import { ImportStatus } from './ImportStatus';
 import { useCameraPermission } from './useCameraPermission';
 
 interface AddPhotoSheetProps {
@@ -20,7 +22,8 @@ interface AddPhotoSheetProps {
 /** Offers the camera and the library, and explains the camera permission where it is needed. */
 export function AddPhotoSheet({ tag, onClose }: AddPhotoSheetProps): ReactElement {
   const { device } = useServices();
-  const { pickImages, importImages } = useStores().photos.getState();
+  const { photos } = useStores();
+  const { pickImages, importImages, progress } = useStore(photos);
   const visitId = useVisitId();
   const { status, requestPermission } = useCameraPermission();
   const { errorMessage, runTask } = useTask();
@@ -29,17 +32,18 @@ export function AddPhotoSheet({ tag, onClose }: AddPhotoSheetProps): ReactElemen
   function handlePick(source: PhotoSource): void {
     runTask(async () => {
       if (source === 'camera' && (await requestPermission()) !== 'granted') return;
-      // The sheet stays open under the picker: iOS cannot present one while a modal is closing.
+      // The sheet stays open throughout: iOS cannot close a modal while a picker opens or closes over it.
       const pickedImages = await pickImages({ visitId, ...tag }, source);
       if (pickedImages.length === 0) return;
-      onClose();
       await importImages(pickedImages);
+      if (photos.getState().failures.length === 0) onClose();
     });
   }
 
   return (
     <Sheet title="Add a photo" onClose={onClose}>
-      {isRefused && (
+      <ImportStatus />
+      {isRefused && !progress && (
         <Banner
           tone="amber"
           icon="no-photography"
@@ -48,30 +52,34 @@ export function AddPhotoSheet({ tag, onClose }: AddPhotoSheetProps): ReactElemen
         />
       )}
       {errorMessage !== null && <Banner tone="red" title="That did not open" message={errorMessage} />}
-      <RowGroup>
-        {status !== 'blocked' && (
+      {!progress && (
+        <RowGroup>
+          {status !== 'blocked' && (
+            <ListRow
+              icon="photo-camera"
+              title="Take a photo"
+              detail={
+                status === 'granted' ? 'Opens the camera' : 'Your phone will ask you to allow the camera'
+              }
+              onPress={() => handlePick('camera')}
+            />
+          )}
           <ListRow
-            icon="photo-camera"
-            title="Take a photo"
-            detail={status === 'granted' ? 'Opens the camera' : 'Your phone will ask you to allow the camera'}
-            onPress={() => handlePick('camera')}
+            icon="photo-library"
+            title="Choose from library"
+            detail="One or several at once"
+            onPress={() => handlePick('library')}
           />
-        )}
-        <ListRow
-          icon="photo-library"
-          title="Choose from library"
-          detail="One or several at once"
-          onPress={() => handlePick('library')}
-        />
-        {isRefused && (
-          <ListRow
-            icon="settings"
-            title="Open Settings"
-            detail="Switch on Camera for Lineset"
-            onPress={() => runTask(() => device.openSystemSettings())}
-          />
-        )}
-      </RowGroup>
+          {isRefused && (
+            <ListRow
+              icon="settings"
+              title="Open Settings"
+              detail="Switch on Camera for Lineset"
+              onPress={() => runTask(() => device.openSystemSettings())}
+            />
+          )}
+        </RowGroup>
+      )}
       <Text variant="caption">
         Photos stay on this phone until you share them. Their location tags are removed.
       </Text>

@@ -37,8 +37,7 @@ export function PhotoStrip({ title = 'Photos', roomId, systemId }: PhotoStripPro
         ))}
         {!isReadOnly && <ActionTile icon="add-a-photo" label="Add photo" onPress={handleAdd} />}
       </TileGrid>
-      <ImportStatus />
-      {isAdding && <AddPhotoSheet tag={tag} onClose={() => setIsAdding(false)} />}
+      {isAdding ? <AddPhotoSheet tag={tag} onClose={() => setIsAdding(false)} /> : <ImportStatus />}
     </Section>
   );
 }

@@ -34,7 +34,7 @@ export function PhotosTab(): ReactElement {
 
   return (
     <ScreenLayout footer={!isEmpty && buttons}>
-      <ImportStatus />
+      {!isAdding && <ImportStatus />}
       {hasSketchDraft && (
         <Banner
           tone="blue"

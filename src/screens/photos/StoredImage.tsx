@@ -34,7 +34,7 @@ export function StoredImage({ path, onLoad }: StoredImageProps): ReactElement {
       contentFit="cover"
       // The disk cache would keep a copy of a deleted photo.
       cachePolicy="memory"
-      style={[StyleSheet.absoluteFill, styles.image]}
+      style={StyleSheet.absoluteFill}
       onLoad={onLoad}
       onError={() => setFailedPath(path)}
     />
@@ -42,7 +42,6 @@ export function StoredImage({ path, onLoad }: StoredImageProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  image: { pointerEvents: 'none' },
   placeholder: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -23,12 +23,9 @@ export function ViewerActions({ noun, sharedPath, onDelete }: ViewerActionsProps
 
   async function shareImage(): Promise<void> {
     try {
-      if (sharedPath && (await files.exists(sharedPath)))
-        await sharer.shareFile(files.getUri(sharedPath), 'image/jpeg');
-      else
-        showToast({
-          message: `There is no copy of this ${noun} to share. Open it for editing and save it again.`,
-        });
+      if (sharedPath === null) showToast({ message: `To share this ${noun}, edit it and save it again.` });
+      else if (await files.exists(sharedPath)) await sharer.shareFile(files.getUri(sharedPath), 'image/jpeg');
+      else showToast({ message: `This ${noun}’s file is missing from the phone.` });
     } catch (error) {
       showToast({ message: describeError(error) });
     }
