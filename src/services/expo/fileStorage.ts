@@ -20,10 +20,10 @@ function findEntry(path: string): File | Directory | undefined {
 }
 
 /** Builds paths from composed names: iOS can list `/var/…` as `/private/var/…`, and decomposes accents. */
-function listFilePaths(directory: Directory, directoryPath: string): string[] {
+function listFilePaths(directory: Directory, pathPrefix: string): string[] {
   return directory.list().flatMap((entry) => {
-    const path = `${directoryPath}/${entry.name.normalize('NFC')}`;
-    return entry instanceof Directory ? listFilePaths(entry, path) : [path];
+    const path = pathPrefix + entry.name.normalize('NFC');
+    return entry instanceof Directory ? listFilePaths(entry, `${path}/`) : [path];
   });
 }
 
@@ -33,7 +33,7 @@ export const fileStorage: FileStorage = {
   exists: async (path) => findEntry(path) !== undefined,
   async listFiles(directoryPath) {
     const directory = new Directory(getUri(directoryPath));
-    return directory.exists ? listFilePaths(directory, directoryPath.replace(/\/$/, '')) : [];
+    return directory.exists ? listFilePaths(directory, directoryPath.replace(/[^/]$/, '$&/')) : [];
   },
   readText: async (path) => new File(getUri(path)).text(),
   readBase64: async (uri) => new File(uri).base64(),
