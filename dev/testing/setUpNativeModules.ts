@@ -1,3 +1,4 @@
+import { TextDecoder } from 'node:util';
 import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
@@ -14,3 +15,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 2000 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 100 }),
 }));
+
+// @exodus/bytes sees Node's `Buffer` here and expects Node's decoder, which the preset replaces with Expo's.
+Object.assign(globalThis, { TextDecoder });
