@@ -1,0 +1,5 @@
+import { defineConfig } from '@playwright/test';
+
+import { createBaseConfig } from './e2e/support/environment';
+
+export default defineConfig(createBaseConfig(), { testDir: 'e2e', testMatch: '*.spec.ts' });
