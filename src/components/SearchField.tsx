@@ -25,6 +25,7 @@ export function SearchField({ label, value, onChange }: SearchFieldProps): React
         onChangeText={onChange}
         autoCorrect={false}
         autoCapitalize="none"
+        maxLength={200}
         returnKeyType="search"
         maxFontSizeMultiplier={2}
         style={styles.input}

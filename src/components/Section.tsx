@@ -8,12 +8,14 @@ interface SectionProps {
   title: string;
   /** Shown at the right of the title, such as a total. */
   value?: string;
+  /** `fields` leaves the wider gap that labelled inputs need. */
+  spacing?: 'rows' | 'fields';
   children: ReactNode;
 }
 
-export function Section({ title, value, children }: SectionProps): ReactElement {
+export function Section({ title, value, spacing = 'rows', children }: SectionProps): ReactElement {
   return (
-    <View style={styles.section}>
+    <View style={[styles.section, spacing === 'fields' && styles.fields]}>
       <View style={styles.heading}>
         <Text variant="section" role="heading" style={styles.title}>
           {title}
@@ -31,6 +33,7 @@ export function Section({ title, value, children }: SectionProps): ReactElement 
 
 const styles = StyleSheet.create({
   section: { gap: theme.spacing.sm, marginTop: theme.spacing.xs },
+  fields: { gap: theme.spacing.md, marginTop: theme.spacing.md },
   heading: { flexDirection: 'row', alignItems: 'center', gap: theme.spacing.sm },
   title: { flex: 1 },
 });

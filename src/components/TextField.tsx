@@ -12,6 +12,8 @@ import { KeyboardController } from 'react-native-keyboard-controller';
 import { theme } from '../constants/theme';
 import { Text } from './Text';
 
+const LINE_HEIGHT = 22;
+
 export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'editable'> {
   label: string;
   /** Shown inside the field at the right: "m", "kW", "%". */
@@ -21,6 +23,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'editable
   hint?: string;
   error?: string;
   isDisabled?: boolean;
+  /** The height of an empty `multiline` field. */
+  minLineCount?: number;
   style?: StyleProp<ViewStyle>;
   ref?: Ref<TextInput>;
 }
@@ -32,6 +36,7 @@ export function TextField({
   hint,
   error,
   isDisabled,
+  minLineCount = 3,
   style,
   onFocus,
   onBlur,
@@ -80,7 +85,10 @@ export function TextField({
           }}
           style={[
             styles.input,
-            inputProps.multiline && styles.multiline,
+            inputProps.multiline && [
+              styles.multiline,
+              { minHeight: minLineCount * LINE_HEIGHT + 2 * theme.spacing.md },
+            ],
             unit !== undefined && styles.beforeUnit,
           ]}
           {...nextKeyProps}
@@ -125,7 +133,7 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  multiline: { minHeight: 96, paddingVertical: theme.spacing.md, textAlignVertical: 'top' },
+  multiline: { lineHeight: LINE_HEIGHT, paddingVertical: theme.spacing.md, textAlignVertical: 'top' },
   beforeUnit: { paddingRight: theme.spacing.xs, fontWeight: '700' },
   prefix: { paddingLeft: theme.spacing.md, marginRight: -theme.spacing.xs },
   unit: { paddingRight: theme.spacing.md },

@@ -37,6 +37,16 @@ const tones = {
   red: { text: '#991B1B', fill: '#FEE2E2' },
 } as const;
 
+/** Offered for the letterhead, by the name that a screen reader announces. */
+const letterheadColors = {
+  Navy: '#0B1E3F',
+  Blue: '#1D5FD1',
+  Teal: '#0F766E',
+  Green: '#2F7D32',
+  Orange: '#E8590C',
+  Red: '#B91C1C',
+} as const;
+
 const typography = {
   amount: { fontSize: 34, fontWeight: '900', color: colors.navy, fontVariant: ['tabular-nums'] },
   pageTitle: { fontSize: 22, fontWeight: '900', color: colors.navy },
@@ -60,6 +70,7 @@ const typography = {
 export const theme = {
   colors,
   tones,
+  letterheadColors,
   typography,
   spacing: { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 },
   radii: { inner: 8, card: 12, sheet: 16, round: 999 },

@@ -1,4 +1,7 @@
 import type { ScreenDefinitions } from '../../navigation/routes';
+import { CompanySettingsScreen } from './CompanySettingsScreen';
+import { QuoteTermsScreen } from './QuoteTermsScreen';
+import { SettingsMenuScreen } from './SettingsMenuScreen';
 
 export type SettingsRoutes = {
   Settings: undefined;
@@ -6,4 +9,8 @@ export type SettingsRoutes = {
   QuoteTerms: undefined;
 };
 
-export const settingsScreens: ScreenDefinitions<SettingsRoutes> = {};
+export const settingsScreens: ScreenDefinitions<SettingsRoutes> = {
+  Settings: { component: SettingsMenuScreen },
+  CompanySettings: { component: CompanySettingsScreen },
+  QuoteTerms: { component: QuoteTermsScreen },
+};
