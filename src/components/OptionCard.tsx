@@ -13,6 +13,8 @@ interface OptionCardProps {
   isSelected: boolean;
   onPress: () => void;
   isDisabled?: boolean;
+  /** Marks the selection in orange, where the choice leads to the screen's main action. */
+  isAccented?: boolean;
   /** Shown under the detail, such as pills. */
   children?: ReactNode;
 }
@@ -26,8 +28,10 @@ export function OptionCard({
   isSelected,
   onPress,
   isDisabled,
+  isAccented,
   children,
 }: OptionCardProps): ReactElement {
+  const selectedColor = isAccented ? theme.colors.action : theme.colors.navy;
   return (
     <Pressable
       role="radio"
@@ -37,6 +41,7 @@ export function OptionCard({
       style={({ pressed }) => [
         styles.card,
         isSelected && styles.selected,
+        isSelected && isAccented && styles.accented,
         pressed && styles.pressed,
         isDisabled && styles.disabled,
       ]}
@@ -44,7 +49,7 @@ export function OptionCard({
       <View style={styles.heading}>
         <Icon
           name={isSelected ? 'radio-button-checked' : 'radio-button-unchecked'}
-          color={isSelected ? theme.colors.navy : theme.colors.secondaryText}
+          color={isSelected ? selectedColor : theme.colors.secondaryText}
         />
         <View style={styles.labels}>
           <Text variant="value">{title}</Text>
@@ -79,6 +84,7 @@ const styles = StyleSheet.create({
     boxShadow: theme.shadow,
   },
   selected: { padding: theme.spacing.lg - 1, borderWidth: 2, borderColor: theme.colors.navy },
+  accented: { borderColor: theme.colors.orange },
   heading: { flexDirection: 'row', alignItems: 'center', gap: theme.spacing.md },
   labels: { flex: 1, gap: 2 },
   body: { marginLeft: theme.spacing.xl + theme.spacing.md, gap: theme.spacing.xs },

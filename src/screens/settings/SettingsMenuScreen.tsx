@@ -12,6 +12,8 @@ import { theme } from '../../constants/theme';
 import { formatCount, formatPercent } from '../../domain/format';
 import type { ScreenProps } from '../../navigation/routes';
 import { useCompany } from '../../store/context';
+import { BackupRow } from '../backup/BackupRow';
+import { SubscriptionRow } from '../subscription/SubscriptionRow';
 
 export function SettingsMenuScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const company = useCompany((state) => state.company);
@@ -34,6 +36,18 @@ export function SettingsMenuScreen({ navigation }: ScreenProps<'Settings'>): Rea
             detail={`Valid for ${formatCount(company.validityDays, 'day')}`}
             onPress={() => navigation.navigate('QuoteTerms')}
           />
+        </RowGroup>
+      </Section>
+      <Section title="Plan and data">
+        <RowGroup>
+          <SubscriptionRow />
+          <BackupRow />
+        </RowGroup>
+      </Section>
+      <Section title="About">
+        <RowGroup>
+          <ListRow icon="gavel" title="Terms of use" onPress={() => navigation.navigate('Terms')} />
+          <ListRow icon="privacy-tip" title="Privacy" onPress={() => navigation.navigate('Privacy')} />
         </RowGroup>
       </Section>
       <View style={styles.about}>

@@ -11,6 +11,8 @@ import { ScreenLayout } from '../../components/ScreenLayout';
 import { theme } from '../../constants/theme';
 import type { ScreenProps } from '../../navigation/routes';
 import { useIsReadOnly } from '../../store/context';
+import { TrialPill } from '../subscription/TrialPill';
+import { useAccessMonitor } from '../subscription/useAccessMonitor';
 import { SetupSteps } from './SetupSteps';
 import { useVisitList } from './useVisitList';
 import { VisitList } from './VisitList';
@@ -18,6 +20,7 @@ import { VisitList } from './VisitList';
 export function VisitListScreen({ navigation }: ScreenProps<'VisitList'>): ReactElement {
   const list = useVisitList();
   const isReadOnly = useIsReadOnly();
+  useAccessMonitor();
 
   const header = (
     <ScreenHeader
@@ -28,6 +31,7 @@ export function VisitListScreen({ navigation }: ScreenProps<'VisitList'>): React
         </View>
       }
     >
+      <TrialPill />
       <IconButton icon="settings" label="Settings" onPress={() => navigation.navigate('Settings')} />
     </ScreenHeader>
   );
