@@ -9,5 +9,6 @@ export function parsePriceList(bytes: Uint8Array): ParsedPriceList {
   const table = runTask(readTable(bytes));
   const mapping = recognizeColumns(table.headers);
   assertMappingComplete(table.headers, mapping);
-  return runTask(readRows(table, mapping));
+  const { items, markupRules, errors } = runTask(readRows(table, mapping));
+  return { items, markupRules, errors };
 }

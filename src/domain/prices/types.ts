@@ -91,6 +91,11 @@ export interface PriceListSummary extends EquipmentRange {
   linksRevision: number;
 }
 
+export interface PriceItemFilter {
+  searchText: string;
+  categories: readonly PriceCategory[];
+}
+
 /** A material that a quote needs a price for. `pipeSize` is set for `pipe_pair` only. */
 export interface MaterialTarget {
   materialKey: PriceKey;

@@ -1,9 +1,10 @@
+import type { LinkTarget } from '../../domain/prices/types';
 import type { ScreenDefinitions } from '../../navigation/routes';
 
 export type PriceRoutes = {
   PriceList: undefined;
   PriceImport: undefined;
-  LinkMaterials: undefined;
+  LinkMaterials: { target?: LinkTarget } | undefined;
 };
 
 export const priceScreens: ScreenDefinitions<PriceRoutes> = {};

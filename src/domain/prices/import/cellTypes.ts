@@ -33,6 +33,9 @@ const MAX_COST_MINOR = 99_999_999_999;
 const MIN_CAPACITY_W = 500;
 const MAX_CAPACITY_W = 500_000;
 
+/** East Asian keyboards type digits and separators in these forms. */
+const fullWidthPattern = /[０-９．，]/g;
+
 const notNumber = new CellError('is not a number');
 const tooLarge = new CellError('is too large');
 const negative = new CellError('is negative');
@@ -40,7 +43,9 @@ const negative = new CellError('is negative');
 function readNumber(text: string, decimalCount: number, context: CellContext): number | CellError {
   if (text.length > MAX_NUMBER_LENGTH) return notNumber;
   const isNegative = text[0] === '-' || text[0] === '−';
-  const digits = isNegative ? text.slice(1) : text;
+  const digits = (isNegative ? text.slice(1) : text).replace(fullWidthPattern, (digit) =>
+    digit.normalize('NFKC'),
+  );
   const value = parseNumber(digits, decimalCount, () => context.getDecimalMark(digits));
   if (value === undefined) return notNumber;
   return isNegative ? 0 - value : value;

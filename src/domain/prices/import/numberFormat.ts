@@ -3,6 +3,8 @@ export type DecimalMark = '.' | ',';
 const plainPattern = /^\d+(\.\d\d?)?$/;
 /** One separator before three digits, as in 1,299 or 1.299: a thousand, or one and a fraction. */
 const ambiguousPattern = /^[1-9]\d{0,2}[.,]\d{3}$/;
+/** A spreadsheet's scientific format, as in 1.299E+03. */
+const exponentPattern = /^\d[.,]\d+E[+-]\d\d?$/i;
 /** Thousands can be grouped in threes, in India's twos, or not at all. */
 const patternsByMark = {
   '.': /^(\d*|[1-9]\d{0,2}(?:(?:,\d{2,3})*,\d{3}|(?:[\s'’]\d{3})+))(?:\.(\d*))?$/,
@@ -32,6 +34,10 @@ export function parseNumber(
   getDecimalMark: () => DecimalMark,
 ): number | undefined {
   if (decimalCount >= 2 && plainPattern.test(digits)) return Math.round(Number(digits) * 10 ** decimalCount);
+  if (exponentPattern.test(digits)) {
+    const [mantissa = '', exponent] = digits.replace(',', '.').split(/e/i);
+    return Math.round(Number(`${mantissa}e${Number(exponent) + decimalCount}`));
+  }
   const match = ambiguousPattern.test(digits)
     ? patternsByMark[getDecimalMark()].exec(digits)
     : (patternsByMark['.'].exec(digits) ?? patternsByMark[','].exec(digits));

@@ -18,6 +18,8 @@ export interface ReadRowsResult extends ParsedPriceList {
 type RowProblem = Pick<RowError, 'column' | 'message'>;
 
 const MAX_QUOTED_LENGTH = 60;
+/** The label of a row that sums the prices above it. */
+const totalPattern = /^(sub-?|grand )?total:?$/i;
 
 function quoteCell(cell: string): string {
   const text = cell.trim();
@@ -104,6 +106,7 @@ export function* readRows(
     rowNumber += 1;
     if (rowNumber % ROWS_PER_STEP === 0) yield rowNumber / rows.length;
     assertNoMergedRows(row, descriptionIndex, delimiter);
+    if (totalPattern.test(row.cells[skuIndex] || row.cells[0] || '')) continue;
     const problem = addRow(row.cells, rowNumber);
     if (problem && !isHeaderRow(row.cells)) list.errors.push({ row: rowNumber, line: row.line, ...problem });
   }

@@ -1,8 +1,10 @@
+import { UserFacingError } from '../../errors';
+
 export const MAX_FILE_BYTES = 20 * 1024 * 1024;
 export const MAX_ROW_COUNT = 50_000;
 
 /** The whole file is unusable. `title` names the cause and `remedy` says what to do, both for the installer. */
-export class ImportRefusedError extends Error {
+export class ImportRefusedError extends UserFacingError {
   constructor(
     readonly title: string,
     readonly remedy: string,
