@@ -3,6 +3,24 @@ CREATE TABLE `price_books` (
 	`book` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `price_errors` (
+	`row_number` integer PRIMARY KEY NOT NULL,
+	`line_number` integer NOT NULL,
+	`column_name` text,
+	`message` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `price_items` (
+	`position` integer PRIMARY KEY NOT NULL,
+	`sku` text NOT NULL,
+	`category` text NOT NULL,
+	`brand_key` text NOT NULL,
+	`is_calculated` integer NOT NULL,
+	`search_text` text NOT NULL,
+	`item` text NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `price_items_sku_unique` ON `price_items` (`sku`);--> statement-breakpoint
 CREATE TABLE `device_state` (
 	`key` text PRIMARY KEY NOT NULL,
 	`value` text NOT NULL
