@@ -1,12 +1,7 @@
-import {
-  calculateSystemCapacity,
-  formatRoomNames,
-  getUnitCapacity,
-  type UnitCapacities,
-} from '../capacity/unitCapacity';
+import { calculateSystemCapacity, getUnitCapacity, type UnitCapacities } from '../capacity/unitCapacity';
 import { formatKilowatts, formatMetres, formatPipeSize } from '../format';
 import { listSurveyPipeRuns, type PipeRun } from '../pipes/pipeRuns';
-import { indoorUnitShortLabels } from '../survey/descriptions';
+import { getUnitName, indoorUnitShortLabels } from '../survey/descriptions';
 import type { System } from '../survey/types';
 
 export interface RunLabel {
@@ -51,7 +46,7 @@ export function getDiagramContent(system: System, capacities: UnitCapacities): D
     const capacity = getUnitCapacity(capacities, unit.id);
     const spacing = spacings[index - 1];
     return {
-      title: formatRoomNames(capacity),
+      title: getUnitName(unit, capacity.rooms),
       details: [
         indoorUnitShortLabels[unit.unitType],
         ...(capacity.requiredW === null ? [] : [formatKilowatts(capacity.requiredW)]),

@@ -3,12 +3,13 @@ import type { Visit } from '../visit/types';
 import { restoreById, upsertById } from './records';
 import type { Note } from './types';
 
-export function saveNote(visit: Visit, note: Note): Visit {
-  return { ...visit, notes: upsertById(visit.notes, note) };
-}
-
 export function removeNote(visit: Visit, noteId: string): Visit {
   return { ...visit, notes: removeById(visit.notes, noteId) };
+}
+
+/** A note without text is not stored. */
+export function saveNote(visit: Visit, note: Note): Visit {
+  return note.text === '' ? removeNote(visit, note.id) : { ...visit, notes: upsertById(visit.notes, note) };
 }
 
 /** Reverses `removeNote(previous, noteId)` and keeps every edit made since. */

@@ -6,7 +6,7 @@ import {
   buildVisit,
   createSequentialIds,
 } from '../../../dev/fixtures/surveyRecords';
-import { copyRoom, createRoom, isSuggestedRoomName, removeRoom, restoreRoom, saveRoom } from './rooms';
+import { changeRoomType, copyRoom, createRoom, removeRoom, restoreRoom, saveRoom } from './rooms';
 
 const visit = buildVisit({
   rooms: [buildRoom('Lounge'), buildRoom('Study')],
@@ -33,11 +33,10 @@ describe('createRoom', () => {
 });
 
 test.each([
-  ['Bedroom 2', true],
-  ['', true],
-  ['Master bedroom', false],
-])('isSuggestedRoomName(%j) is %s', (name, expected) => {
-  expect(isSuggestedRoomName(name)).toBe(expected);
+  ['Bedroom 2', 'Office'],
+  ['Master bedroom', 'Master bedroom'],
+])('changing the type of %j to office names it %j', (name, expected) => {
+  expect(changeRoomType(buildRoom(name), 'office', visit.rooms).name).toBe(expected);
 });
 
 test('copies are numbered after the highest number in use', () => {

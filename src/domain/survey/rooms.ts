@@ -4,8 +4,6 @@ import type { IdGenerator, Visit } from '../visit/types';
 import { findById, restoreById, upsertById } from './records';
 import type { IndoorUnit, Room, RoomType, System } from './types';
 
-export const MAX_ROOM_COPIES = 30;
-
 function removeNumberSuffix(name: string): string {
   return name.replace(/ \d+$/, '');
 }
@@ -18,13 +16,15 @@ function getUniqueName(baseName: string, rooms: readonly Room[]): string {
 }
 
 /** "Bedroom", then "Bedroom 2". */
-export function suggestRoomName(type: RoomType, otherRooms: readonly Room[]): string {
+function suggestRoomName(type: RoomType, otherRooms: readonly Room[]): string {
   return getUniqueName(roomTypeLabels[type], otherRooms);
 }
 
-/** A suggested name follows the room type, and a name that the installer typed does not. */
-export function isSuggestedRoomName(name: string): boolean {
-  return name.trim() === '' || Object.values(roomTypeLabels).includes(removeNumberSuffix(name));
+/** A suggested name follows the type, and a name that the installer typed does not. */
+export function changeRoomType(room: Room, type: RoomType, rooms: readonly Room[]): Room {
+  const hasSuggestedName = removeNumberSuffix(room.name) === roomTypeLabels[room.type];
+  if (!hasSuggestedName || type === room.type) return { ...room, type };
+  return { ...room, type, name: suggestRoomName(type, removeById(rooms, room.id)) };
 }
 
 /** Takes the type and height of the last of `rooms`, else `rememberedHeightMm`. */

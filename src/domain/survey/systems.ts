@@ -2,7 +2,14 @@ import { removeById, updateById } from '../collections';
 import type { IdGenerator, Visit } from '../visit/types';
 import { getUnservedRooms } from './completeness';
 import { findById, insertAt, restoreById } from './records';
-import type { IndoorUnit, Survey, System, SystemType } from './types';
+import {
+  type IndoorUnit,
+  type IndoorUnitType,
+  indoorUnitTypes,
+  type Survey,
+  type System,
+  type SystemType,
+} from './types';
 import { createUnit, hasUnitInput, MAX_INDOOR_UNITS, setUnits } from './units';
 
 /** Domestic multi-split outdoor units have at most five ports. */
@@ -10,6 +17,13 @@ const MAX_SUGGESTED_MULTI_SPLIT_UNITS = 5;
 
 export function allowsSeveralUnits(type: SystemType): boolean {
   return type === 'multi' || type === 'vrf';
+}
+
+/** A ducted unit on its own outdoor unit is a ducted system, and not a single-split. */
+export function getAllowedUnitTypes(type: SystemType): IndoorUnitType[] {
+  return indoorUnitTypes.filter(
+    (unitType) => allowsSeveralUnits(type) || (unitType === 'ducted') === (type === 'ducted'),
+  );
 }
 
 function createEmptySystem(id: string, type: SystemType): System {
@@ -115,4 +129,26 @@ export function changeSystemType(
   );
   const systems = updateById(visit.systems, systemId, () => setUnits({ ...system, type }, units));
   return { ...visit, systems: insertAt(systems, visit.systems.indexOf(system) + 1, addedSystems) };
+}
+
+export function setJointSpacing(system: System, spacingIndex: number, lengthMm: number | null): System {
+  const jointSpacingsMm = system.jointSpacingsMm.map((value, index) =>
+    index === spacingIndex ? lengthMm : value,
+  );
+  return { ...system, jointSpacingsMm };
+}
+
+/** Gives each unmeasured spacing the length of the spacing before it. */
+export function repeatJointSpacings(system: System): System {
+  let previousMm: number | null = null;
+  return {
+    ...system,
+    jointSpacingsMm: system.jointSpacingsMm.map((lengthMm) => (previousMm = lengthMm ?? previousMm)),
+  };
+}
+
+export function canRepeatJointSpacings(system: System): boolean {
+  return repeatJointSpacings(system).jointSpacingsMm.some(
+    (lengthMm, index) => lengthMm !== system.jointSpacingsMm[index],
+  );
 }

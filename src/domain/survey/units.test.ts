@@ -5,7 +5,7 @@ import {
   copyUnitToOthers,
   moveUnit,
   removeUnit,
-  restoreOtherUnits,
+  restoreInstallations,
   restoreUnit,
   updateUnit,
 } from './units';
@@ -58,7 +58,9 @@ describe('copying measurements', () => {
   });
 
   test('can be reversed', () => {
-    expect(restoreOtherUnits(copyUnitToOthers(edited, 'unit-A'), edited, 'unit-A')).toEqual(edited);
+    expect(restoreInstallations(copyUnitToOthers(edited, 'unit-A'), edited, (id) => id !== 'unit-A')).toEqual(
+      edited,
+    );
   });
 
   test('keeps the type of a ducted unit that serves several rooms', () => {

@@ -54,6 +54,37 @@ export function updateUnit(system: System, unitId: string, changes: Partial<Indo
   return { ...system, indoorUnits };
 }
 
+/** Only a ducted unit serves several rooms, so any other type keeps the first. */
+export function changeUnitType(system: System, unitId: string, unitType: IndoorUnitType): System {
+  const roomIds = findById(system.indoorUnits, unitId)?.roomIds ?? [];
+  return updateUnit(system, unitId, {
+    unitType,
+    roomIds: unitType === 'ducted' ? roomIds : roomIds.slice(0, 1),
+  });
+}
+
+/** Toggles `roomId` among a ducted unit's rooms, and replaces the room of any other unit. */
+export function selectUnitRoom(system: System, unitId: string, roomId: string): System {
+  const unit = findById(system.indoorUnits, unitId);
+  if (unit?.unitType !== 'ducted') return updateUnit(system, unitId, { roomIds: [roomId] });
+  const roomIds = unit.roomIds.includes(roomId)
+    ? unit.roomIds.filter((id) => id !== roomId)
+    : [...unit.roomIds, roomId];
+  return updateUnit(system, unitId, { roomIds });
+}
+
+/** Whether `unit` lacks the room or the route that a complete survey needs. */
+export function isUnitIncomplete(unit: IndoorUnit): boolean {
+  return unit.roomIds.length === 0 || unit.routeLengthMm === null;
+}
+
+/** The first incomplete unit after `currentUnitId`, continuing from the start of the list. */
+export function findNextIncompleteUnit(system: System, currentUnitId: string | null): IndoorUnit | undefined {
+  const units = system.indoorUnits;
+  const index = units.findIndex(({ id }) => id === currentUnitId);
+  return [...units.slice(index + 1), ...units.slice(0, Math.max(index, 0))].find(isUnitIncomplete);
+}
+
 /** The index of the spacing that leads to the joint of `unitId`. The last two units share a joint. */
 function getSpacingIndex(system: System, unitId: string): number {
   const unitIndex = system.indoorUnits.findIndex(({ id }) => id === unitId);
@@ -102,11 +133,15 @@ export function copyUnitToOthers(system: System, sourceId: string): System {
   return { ...system, indoorUnits };
 }
 
-/** Reverses `copyUnitToOthers(previous, sourceId)`. */
-export function restoreOtherUnits(system: System, previous: System, sourceId: string): System {
+/** Reverses a copy onto the units that `isTarget` selects, and keeps edits to the others. */
+export function restoreInstallations(
+  system: System,
+  previous: System,
+  isTarget: (unitId: string) => boolean,
+): System {
   const indoorUnits = system.indoorUnits.map((unit) => {
     const previousUnit = findById(previous.indoorUnits, unit.id);
-    return previousUnit && unit.id !== sourceId ? copyInstallation(previousUnit, unit) : unit;
+    return previousUnit && isTarget(unit.id) ? copyInstallation(previousUnit, unit) : unit;
   });
   return { ...system, indoorUnits };
 }

@@ -1,0 +1,24 @@
+import type { UnitCapacities } from '../capacity/unitCapacity';
+import { sumBy } from '../numbers';
+import { listSurveyPipeRuns } from '../pipes/pipeRuns';
+import type { System } from './types';
+
+/** An unmeasured length counts as zero. */
+export interface SystemSummary {
+  totalRunMm: number;
+  maxHeightDifferenceMm: number;
+  pumpCount: number;
+}
+
+export function countPumps(system: System): number {
+  return system.indoorUnits.filter((unit) => unit.condensate === 'pump').length;
+}
+
+export function summarizeSystem(system: System, capacities: UnitCapacities): SystemSummary {
+  const units = system.indoorUnits;
+  return {
+    totalRunMm: sumBy(listSurveyPipeRuns(system, capacities), (run) => run.lengthMm ?? 0),
+    maxHeightDifferenceMm: Math.max(0, ...units.map((unit) => Math.abs(unit.heightDifferenceMm ?? 0))),
+    pumpCount: countPumps(system),
+  };
+}
