@@ -33,7 +33,7 @@ const DrainageForm = memo(function DrainageForm({ systemId, unit }: { systemId: 
     draftKey: `${visitId}/drain/${unit.id}`,
     schema: drainSchema,
     values: getDrainFields(unit),
-    onSave: editUnit,
+    onSave: (changes) => editUnit(changes),
   });
 
   return (

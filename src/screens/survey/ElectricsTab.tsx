@@ -40,7 +40,7 @@ function ElectricsForm({ systemId, electrics }: { systemId: string; electrics: E
     draftKey: `${visitId}/electrics/${systemId}`,
     schema: electricsSchema,
     values: getElectricsFields(electrics),
-    onSave: editElectrics,
+    onSave: (changes) => editElectrics(changes),
   });
 
   return (

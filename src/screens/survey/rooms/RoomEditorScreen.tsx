@@ -12,6 +12,7 @@ import type { Room } from '../../../domain/survey/types';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useIsReadOnly, useStores } from '../../../store/context';
 import { useVisit } from '../../../store/useVisit';
+import { PhotoStrip } from '../../photos/PhotoStrip';
 import { EditorNextStepButton } from '../NextStepButton';
 import { useOpenSurveyTarget } from '../useOpenSurveyTarget';
 import { useUndoableEdit } from '../useUndoableEdit';
@@ -71,6 +72,7 @@ export function RoomEditorScreen({ route }: ScreenProps<'RoomEditor'>): ReactEle
     <ScreenLayout header={<RoomEditorHeader initialRoom={initialRoom} />} footer={!isReadOnly && footer}>
       <RoomForm initialRoom={initialRoom} />
       {isStored && !isReadOnly && <CopyRoomRow roomId={roomId} />}
+      {isStored && <PhotoStrip roomId={roomId} />}
     </ScreenLayout>
   );
 }

@@ -8,6 +8,7 @@ import { findNextIncompleteUnit } from '../../../domain/survey/units';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useIsReadOnly } from '../../../store/context';
 import { useVisit } from '../../../store/useVisit';
+import { PhotoStrip } from '../../photos/PhotoStrip';
 import { EditorNextStepButton } from '../NextStepButton';
 import { EditedSystemContext, useEditedSystemValue, useSystem, useSystemEditor } from './editedSystem';
 import { OutdoorUnitForm } from './OutdoorUnitForm';
@@ -59,6 +60,7 @@ function SystemEditor({ initialUnitId }: { initialUnitId: string | undefined }):
       {type === 'vrf' && <TrunkSection isVrf />}
       <UnitsSection selection={selection} onSelect={setSelection} />
       {type === 'multi' && <TrunkSection isVrf={false} />}
+      {isStored && <PhotoStrip title="Outdoor position photos" systemId={systemId} />}
       <PipeworkSection />
     </ScreenLayout>
   );
