@@ -1,7 +1,12 @@
 import type { FileReader, FileStorage, FileWriter } from '../../services/files';
 
+export type BackupFiles = Pick<
+  FileStorage,
+  'getUri' | 'exists' | 'openReader' | 'openWriter' | 'move' | 'remove'
+>;
+
 export async function withReader<T>(
-  files: FileStorage,
+  files: BackupFiles,
   uri: string,
   task: (reader: FileReader) => Promise<T>,
 ): Promise<T> {
@@ -15,7 +20,7 @@ export async function withReader<T>(
 }
 
 export async function withWriter<T>(
-  files: FileStorage,
+  files: BackupFiles,
   path: string,
   task: (writer: FileWriter) => Promise<T>,
 ): Promise<T> {

@@ -5,14 +5,13 @@ import { SCHEMA_VERSION } from '../../database/migrate';
 import { type ArchiveReader, openArchive, verifyArchive } from '../../domain/backup/archiveReader';
 import type { Manifest, ReportProgress } from '../../domain/backup/format';
 import { EXPORTS_DIRECTORY, VISITS_DIRECTORY } from '../../domain/visit/filePaths';
-import type { FileStorage } from '../../services/files';
-import { withReader, withWriter } from './fileStreams';
+import { type BackupFiles, withReader, withWriter } from './fileStreams';
 
 /** A file is moved to its path only when complete, so an interruption leaves no partial stored file. */
 const STAGING_PATH = `${EXPORTS_DIRECTORY}/restoring`;
 
 function withArchive<T>(
-  files: FileStorage,
+  files: BackupFiles,
   uri: string,
   task: (archive: ArchiveReader) => Promise<T>,
 ): Promise<T> {
@@ -27,7 +26,7 @@ function withArchive<T>(
 
 /** Reads the whole archive and writes nothing. Rejects with a `BackupError` if it cannot be restored. */
 export function checkBackup(
-  files: FileStorage,
+  files: BackupFiles,
   uri: string,
   reportProgress: ReportProgress,
 ): Promise<Manifest> {
@@ -44,7 +43,7 @@ export function checkBackup(
  */
 export function restoreBackup(
   database: Database,
-  files: FileStorage,
+  files: BackupFiles,
   uri: string,
   reportProgress: ReportProgress,
 ): Promise<void> {

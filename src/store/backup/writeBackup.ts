@@ -4,8 +4,7 @@ import { createArchiveWriter } from '../../domain/backup/archiveWriter';
 import { CHUNK_SIZE_BYTES, type ReportProgress } from '../../domain/backup/format';
 import { toIsoDate } from '../../domain/dates';
 import { EXPORTS_DIRECTORY } from '../../domain/visit/filePaths';
-import type { FileStorage } from '../../services/files';
-import { withReader, withWriter } from './fileStreams';
+import { type BackupFiles, withReader, withWriter } from './fileStreams';
 
 const BACKUP_DIRECTORY = `${EXPORTS_DIRECTORY}/backup`;
 
@@ -18,7 +17,7 @@ export interface WrittenBackup {
 /** Writes the archive to the exports directory, in place of an earlier one. A failure leaves no file. */
 export async function writeBackup(
   database: Database,
-  files: FileStorage,
+  files: BackupFiles,
   createdAt: number,
   reportProgress: ReportProgress,
 ): Promise<WrittenBackup> {
