@@ -13,6 +13,7 @@ import { formatCount, formatPercent } from '../../domain/format';
 import type { ScreenProps } from '../../navigation/routes';
 import { useCompany } from '../../store/context';
 import { BackupRow } from '../backup/BackupRow';
+import { PriceListRow } from '../prices/PriceListRow';
 import { SubscriptionRow } from '../subscription/SubscriptionRow';
 
 export function SettingsMenuScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
@@ -30,6 +31,7 @@ export function SettingsMenuScreen({ navigation }: ScreenProps<'Settings'>): Rea
             detail={`${company.name || 'No name yet'} · ${tax}, ${deposit}`}
             onPress={() => navigation.navigate('CompanySettings')}
           />
+          <PriceListRow />
           <ListRow
             icon="description"
             title="Quote terms"

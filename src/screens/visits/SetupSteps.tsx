@@ -4,13 +4,14 @@ import type { ReactElement } from 'react';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { useCompany } from '../../store/context';
+import { usePrices } from '../prices/usePrices';
 import { ChecklistRow } from './ChecklistRow';
 
 /** Shown until both steps are done. */
 export function SetupSteps(): ReactElement | null {
   const navigation = useNavigation();
   const hasCompany = useCompany((state) => state.company.name !== '');
-  const hasPriceList = false;
+  const hasPriceList = usePrices((state) => state.summary !== null);
 
   if (hasCompany && hasPriceList) return null;
   return (

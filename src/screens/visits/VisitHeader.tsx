@@ -5,6 +5,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { getCompleteness } from '../../domain/survey/completeness';
 import { useVisit } from '../../store/useVisit';
 import { CompletenessRing } from './CompletenessRing';
+import { CompletenessSheet } from './CompletenessSheet';
 import { VisitMenuSheet } from './VisitMenuSheet';
 
 export function VisitHeader(): ReactElement {
@@ -19,6 +20,9 @@ export function VisitHeader(): ReactElement {
         <CompletenessRing completeness={completeness} onPress={() => setOpenSheet('completeness')} />
         <IconButton icon="more-vert" label="Visit menu" onPress={() => setOpenSheet('menu')} />
       </ScreenHeader>
+      {openSheet === 'completeness' && (
+        <CompletenessSheet completeness={completeness} onClose={handleClose} />
+      )}
       {openSheet === 'menu' && <VisitMenuSheet visit={visit} onClose={handleClose} />}
     </>
   );
