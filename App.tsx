@@ -7,6 +7,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { DialogHost } from './src/components/DialogHost';
+import { useHasIconFontLoadEnded } from './src/components/Icon';
 import { LoadingView } from './src/components/LoadingView';
 import { theme } from './src/constants/theme';
 import { RootNavigator } from './src/navigation/RootNavigator';
@@ -23,7 +24,8 @@ interface AppProps {
 
 function AppContent({ services, children }: AppProps): ReactElement {
   const { startup, restart } = useStartup(services);
-  if (startup.phase === 'loading') return <LoadingView label="Opening Lineset" />;
+  const hasFontLoadEnded = useHasIconFontLoadEnded();
+  if (startup.phase === 'loading' || !hasFontLoadEnded) return <LoadingView label="Opening Lineset" />;
   if (startup.phase === 'failed')
     return <RecoveryScreen phase="startup" error={startup.error} onRetry={restart} />;
   // The stores are outside the boundary, so that unsaved edits outlive a render error.

@@ -74,6 +74,9 @@ export function useAutosaveForm<Input extends FieldValues, Output>({
   });
 
   useEffect(() => {
+    for (const name of Object.keys(previousValues.current) as Path<Input>[]) {
+      form.register(name, { onBlur: () => (activeField.current = null) });
+    }
     const restoredNames = Object.keys(restoredFields) as Path<Input>[];
     if (restoredNames.length > 0) void form.trigger(restoredNames);
     return form.subscribe({

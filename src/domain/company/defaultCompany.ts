@@ -1,40 +1,5 @@
+import { currencyNames } from './currencyNames';
 import type { CompanyProfile } from './types';
-
-/** Currencies whose minor unit is a hundredth, which is how every amount is stored. */
-export const currencies = [
-  'GBP',
-  'EUR',
-  'USD',
-  'AUD',
-  'NZD',
-  'CAD',
-  'AED',
-  'BRL',
-  'CHF',
-  'CZK',
-  'DKK',
-  'EGP',
-  'HKD',
-  'HUF',
-  'ILS',
-  'INR',
-  'KES',
-  'MXN',
-  'MYR',
-  'NGN',
-  'NOK',
-  'PHP',
-  'PKR',
-  'PLN',
-  'QAR',
-  'RON',
-  'SAR',
-  'SEK',
-  'SGD',
-  'THB',
-  'TRY',
-  'ZAR',
-];
 
 /** Standard rates, offered as a starting value. Elsewhere the rate starts at zero. */
 const regionTaxes: Record<string, Pick<CompanyProfile, 'taxName' | 'taxRateMilliPercent'>> = {
@@ -57,7 +22,7 @@ export function createDefaultCompany(regionCode: string | null, currencyCode: st
     logoPath: null,
     primaryColor: '#0B1E3F',
     footerText: '',
-    currency: currencies.find((currency) => currency === currencyCode) ?? 'GBP',
+    currency: currencyCode !== null && currencyCode in currencyNames ? currencyCode : 'GBP',
     ...(regionTaxes[regionCode ?? ''] ?? { taxName: 'VAT', taxRateMilliPercent: 0 }),
     depositMilliPercent: 30_000,
     defaultMarkupMilliPercent: 25_000,
