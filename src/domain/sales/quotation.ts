@@ -90,3 +90,14 @@ export function getAcceptedVariant(revision: QuoteRevision | null): QuoteVariant
   if (decision?.kind !== 'accepted') return undefined;
   return revision?.quotation.variants.find((variant) => variant.id === decision.variantId);
 }
+
+/** The variant whose total stands for a revision: the accepted one, else the quoted one. */
+export function getRevisionVariant(revision: QuoteRevision): QuoteVariant {
+  const variant = getAcceptedVariant(revision) ?? revision.quotation.variants[0];
+  if (!variant) throw new Error(`Revision has no variants: id=${revision.id}`);
+  return variant;
+}
+
+export function isSigned(revision: QuoteRevision | null): boolean {
+  return revision?.decision?.kind === 'accepted' && revision.decision.signature !== null;
+}

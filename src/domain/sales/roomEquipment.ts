@@ -1,5 +1,6 @@
 import { systemTypeLabels, unitTypeLabels } from '../labels';
 import type { QuoteLine, QuoteVariant } from '../quote/types';
+import { getUnitName } from '../survey/descriptions';
 import type { Survey } from '../survey/types';
 
 export interface RoomEquipment {
@@ -16,7 +17,6 @@ export interface RoomEquipment {
 
 /** What a variant installs where: each system's indoor units, then its outdoor unit. */
 export function listRoomEquipment(survey: Survey, variant: QuoteVariant): RoomEquipment[] {
-  const roomNames = new Map(survey.rooms.map((room) => [room.id, room.name]));
   const linesById = new Map<string, QuoteLine>();
   for (const line of variant.result.lines) {
     if (line.equipment) linesById.set(line.equipment.indoorUnitId ?? line.equipment.systemId, line);
@@ -25,7 +25,7 @@ export function listRoomEquipment(survey: Survey, variant: QuoteVariant): RoomEq
     ...system.indoorUnits.map((unit) => ({
       id: unit.id,
       isOutdoor: false,
-      location: unit.roomIds.map((roomId) => roomNames.get(roomId)).join(', ') || 'No room',
+      location: getUnitName(unit, survey.rooms),
       unitLabel: unitTypeLabels[unit.unitType],
       line: linesById.get(unit.id) ?? null,
     })),

@@ -1,3 +1,4 @@
+import { offerVariant } from '../quote/variants';
 import type { Visit } from '../visit/types';
 import { getCurrentRevision } from './quotation';
 
@@ -9,9 +10,5 @@ export function selectOption(visit: Visit, variantId: string): Visit {
   const quotation = getCurrentRevision(visit)?.quotation;
   if (quotation?.includesOptions && quotation.variants.some((variant) => variant.id === variantId))
     return visit;
-  const variants = visit.variants.map((variant) => {
-    const isOffered = variant.id === variantId;
-    return variant.isOffered === isOffered ? variant : { ...variant, isOffered };
-  });
-  return { ...visit, variants };
+  return offerVariant(visit, variantId);
 }

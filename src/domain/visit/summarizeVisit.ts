@@ -1,5 +1,5 @@
 import type { QuoteVariant } from '../quote/types';
-import { formatQuoteNumber, getAcceptedVariant, getCurrentRevision } from '../sales/quotation';
+import { formatQuoteNumber, getCurrentRevision, getRevisionVariant } from '../sales/quotation';
 import type { QuoteRevision } from '../sales/types';
 import { getCompleteness } from '../survey/completeness';
 import { describeJob } from '../survey/descriptions';
@@ -16,10 +16,9 @@ function getStatus(visit: Visit, revision: QuoteRevision | null): VisitStatus {
 
 /** The variants whose totals Home shows: the accepted, sent or offered one, else all of them. */
 function listShownVariants(visit: Visit, revision: QuoteRevision | null): QuoteVariant[] {
-  const chosen =
-    getAcceptedVariant(revision) ??
-    revision?.quotation.variants[0] ??
-    visit.variants.find((variant) => variant.isOffered);
+  const chosen = revision
+    ? getRevisionVariant(revision)
+    : visit.variants.find((variant) => variant.isOffered);
   return chosen ? [chosen] : visit.variants;
 }
 

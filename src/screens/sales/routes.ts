@@ -1,4 +1,8 @@
 import type { ScreenDefinitions } from '../../navigation/routes';
+import { CompareScreen } from './CompareScreen';
+import { QuoteHistoryScreen } from './QuoteHistoryScreen';
+import { RevisionScreen } from './RevisionScreen';
+import { SignQuoteScreen } from './SignQuoteScreen';
 
 export type SalesRoutes = {
   Compare: { visitId: string };
@@ -7,4 +11,9 @@ export type SalesRoutes = {
   Revision: { visitId: string; revisionId: string };
 };
 
-export const salesScreens: ScreenDefinitions<SalesRoutes> = {};
+export const salesScreens: ScreenDefinitions<SalesRoutes> = {
+  Compare: { component: CompareScreen },
+  SignQuote: { component: SignQuoteScreen, options: { gestureEnabled: false } },
+  QuoteHistory: { component: QuoteHistoryScreen },
+  Revision: { component: RevisionScreen },
+};
