@@ -42,27 +42,30 @@ interface Dependencies {
 export function createVisitStore({ services, database, writes, catalogs }: Dependencies): VisitStore {
   const storage = createVisitStorage(database, services.files);
   const { applyEdit, runEdit } = writes.getState();
+  /** Visits edited before their price books were loaded. They are recalculated before the save. */
+  const staleVisitIds = new Set<string>();
 
   return createStore<VisitState>((set, get) => {
     function putVisit(visit: Visit): void {
       set({ visits: { ...get().visits, [visit.id]: visit } });
     }
 
-    function recalculate(visit: Visit): Visit {
-      return recalculateVariants(visit, catalogs.getState().catalogs);
+    function putRecalculatedVisit(visit: Visit): void {
+      const loaded = catalogs.getState().catalogs;
+      if (visit.variants.every((variant) => loaded.has(variant.priceBookId))) staleVisitIds.delete(visit.id);
+      else staleVisitIds.add(visit.id);
+      putVisit(recalculateVariants(visit, loaded));
     }
 
     function countCommit(): void {
       set({ commitCount: get().commitCount + 1 });
     }
 
-    /** An edit can precede the loading of a price book. Its variant is recalculated before the save. */
     async function persistVisit(id: string): Promise<void> {
-      const loaded = catalogs.getState().catalogs;
-      if (get().visits[id]?.variants.some((variant) => !loaded.has(variant.priceBookId))) {
+      if (staleVisitIds.has(id)) {
         await get().loadVisitCatalogs(id);
         const visit = get().visits[id];
-        if (visit) putVisit(recalculate(visit));
+        if (visit) putRecalculatedVisit(visit);
       }
       await storage.save(() => get().visits[id]);
       countCommit();
@@ -108,7 +111,7 @@ export function createVisitStore({ services, database, writes, catalogs }: Depen
           const visit = get().visits[id];
           const edited = visit && edit(visit);
           if (edited && edited !== visit)
-            putVisit(recalculate({ ...edited, updatedAt: services.clock.getTime() }));
+            putRecalculatedVisit({ ...edited, updatedAt: services.clock.getTime() });
         };
         return applyEdit(`visit/${id}`, apply, () => persistVisit(id));
       },
