@@ -24,7 +24,7 @@ export interface SystemCapacity {
 }
 
 /** `null` when `values` is empty or contains `null`. */
-export function sumKnownValues(values: readonly (number | null)[]): number | null {
+function sumKnownValues(values: readonly (number | null)[]): number | null {
   return values.length === 0 || values.includes(null) ? null : sumBy(values, (value) => value ?? 0);
 }
 
@@ -86,9 +86,4 @@ export function calculateSystemCapacity(system: System, capacities: UnitCapaciti
     requiredW: sumKnownValues(units.map((unit) => unit.requiredW)),
     loadW: convertToWatts(sumKnownValues(loadsMilliW)),
   };
-}
-
-/** "Lounge", "Bedroom 1, Bedroom 2". */
-export function formatRoomNames(capacity: UnitCapacity): string {
-  return capacity.rooms.map((room) => room.name).join(', ') || 'No room';
 }

@@ -33,7 +33,7 @@ export function formatLimitFigures(check: LimitCheck): string {
   }
 }
 
-/** A sentence with the figures of a failed check against the row `sku`. */
+/** A clause with the figures of a failed check against the row `sku`. */
 export function describeFailedLimit(check: LimitCheck, sku: string): string {
   const { code, value } = check;
   const min = check.min ?? 0;
@@ -44,13 +44,13 @@ export function describeFailedLimit(check: LimitCheck, sku: string): string {
     case 'connection_ratio_out_of_range':
       return `${formatRatio(check)} connected, but ${sku} works between ${formatPercent(min)} and ${formatPercent(max)}.`;
     case 'pipe_length_exceeded':
-      return `The longest route is ${formatMetres(value)}, but ${sku} allows ${formatMetres(max)}.`;
+      return `the longest route is ${formatMetres(value)}, but ${sku} allows ${formatMetres(max)}.`;
     case 'total_pipe_length_exceeded':
-      return `The pipe totals ${formatMetres(value)}, but ${sku} allows ${formatMetres(max)}.`;
+      return `the pipe totals ${formatMetres(value)}, but ${sku} allows ${formatMetres(max)}.`;
     case 'height_difference_exceeded':
-      return `The height difference is ${formatMetres(value)}, but ${sku} allows ${formatMetres(max)}.`;
+      return `the height difference is ${formatMetres(value)}, but ${sku} allows ${formatMetres(max)}.`;
     case 'pipe_length_below_minimum':
-      return `The shortest route is ${formatMetres(value)}, but ${sku} needs at least ${formatMetres(min)}.`;
+      return `the shortest route is ${formatMetres(value)}, but ${sku} needs at least ${formatMetres(min)}.`;
   }
 }
 

@@ -1,4 +1,5 @@
 import { removeById } from '../collections';
+import type { PriceItem } from '../prices/types';
 import { upsertById } from '../survey/records';
 import type { Visit } from '../visit/types';
 import { omitKey } from './omitKey';
@@ -54,6 +55,22 @@ export function listOrphanedOverrides(
 export function getMovedQuantityMilli(line: MaterialLine, edits: MaterialEdits): number | null {
   const baselineMilli = edits.overrides[line.sourceKey]?.calculatedQuantityMilli ?? null;
   return baselineMilli === line.calculatedQuantityMilli ? null : baselineMilli;
+}
+
+/** `item` is the price list row that the material was chosen from, if any. */
+export function createExtraMaterial(
+  id: string,
+  values: Pick<ExtraMaterial, 'description' | 'unit' | 'quantityMilli' | 'costMinor'>,
+  item: PriceItem | undefined,
+): ExtraMaterial {
+  return {
+    ...values,
+    id,
+    sku: item?.sku ?? null,
+    category: item?.category ?? 'material',
+    costMinor: item?.costMinor ?? values.costMinor,
+    markupMilliPercent: item?.markupMilliPercent ?? null,
+  };
 }
 
 export function saveExtraMaterial(visit: Visit, extra: ExtraMaterial): Visit {

@@ -1,8 +1,9 @@
 import { formatMoney, formatPercent, formatQuantity } from '../format';
 import { MILLI } from '../numbers';
+import { getCalculatedValues } from './applyLineEdits';
 import type { LineChange } from './lineChanges';
 import { calculateLineTotal } from './totals';
-import type { LineValues, Markup, QuoteLine } from './types';
+import type { LineValues, Markup, QuoteLine, QuoteVariant } from './types';
 
 /** "14 m × £9.59", or the price alone for one piece. */
 export function formatLineFigures(
@@ -37,7 +38,7 @@ export function describeLine(line: QuoteLine, currency: string): string {
 }
 
 /** "NV-W25 at £337.35" for another row, else the figures that differ. */
-export function describeOtherValues(other: LineValues, values: LineValues, currency: string): string {
+function describeOtherValues(other: LineValues, values: LineValues, currency: string): string {
   if (other.sku !== values.sku) {
     return other.sku === null
       ? 'without a price'
@@ -69,6 +70,14 @@ export function describeEdit(line: QuoteLine, currency: string): string | null {
     : `Changed by you · calculated ${describeOtherValues(calculated, line, currency)}`;
 }
 
+/** What the calculation gave when the installer edited `line`, and what it gives now. */
+export function describeMovedEdit({ edits, currency }: QuoteVariant, line: QuoteLine): string {
+  const calculated = getCalculatedValues(line);
+  const baseline = edits.lines[line.sourceKey]?.baseline ?? calculated;
+  const before = describeOtherValues(baseline, calculated, currency);
+  return `The calculated line was ${before} when you changed it. It is now ${describeOtherValues(calculated, baseline, currency)}.`;
+}
+
 function describeMarkupSource(source: Markup['source']): string {
   if (source === 'item') return 'the row’s own mark-up';
   return source === 'default' ? 'your default mark-up' : `the mark-up rule for ${source}`;
@@ -79,7 +88,7 @@ export function explainPrice(line: QuoteLine, currency: string, showsCost: boole
   const { sku, markup, unitCostMinor } = line;
   if (markup === null || unitCostMinor === null) return [];
   const source = sku === null ? 'The cost that you entered' : `Price list row ${sku}`;
-  const price = formatMoney((line.calculated ?? line).unitPriceMinor, currency);
+  const price = formatMoney(getCalculatedValues(line).unitPriceMinor, currency);
   if (!showsCost) return [`${source}: ${price}`];
   const rate = `${formatPercent(markup.milliPercent)} (${describeMarkupSource(markup.source)})`;
   return [source, `Cost ${formatMoney(unitCostMinor, currency)} + ${rate} = ${price}`];

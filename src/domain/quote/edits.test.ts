@@ -22,7 +22,7 @@ import { recalculateVariants } from './recalculateVariants';
 import { chooseCandidate, evaluateCandidate, getSwapOptions } from './swapCandidates';
 import type { QuoteLine, QuoteVariant } from './types';
 import { previewPriceUpdate } from './updatePrices';
-import { offerVariant, removeVariant, restoreVariant, setVariantTerms, updateVariant } from './variants';
+import { offerVariant, removeVariant, restoreVariant, setVariantSettings, updateVariant } from './variants';
 
 const INDOOR_KEY = 'indoor:system-1-unit-1';
 const OUTDOOR_KEY = 'outdoor:system-1';
@@ -46,7 +46,7 @@ function openQuote(name: CaseName) {
     },
     editLine(sourceKey: string, changes: Partial<LineInput>): void {
       const line = quote.getLine(sourceKey);
-      quote.editVariant((variant) => editLine(variant, line, { ...line, ...changes }));
+      quote.editVariant((variant) => editLine(variant, line, changes));
     },
     changeUnit(changes: Partial<IndoorUnit>): void {
       quote.editVisit((current) =>
@@ -243,7 +243,7 @@ describe('a price update', () => {
 
   test('keeps a tax rate that was changed on the variant, and takes the new deposit', () => {
     const quote = openQuote('single-split');
-    quote.editVariant((variant) => setVariantTerms(variant, { ...variant, taxRateMilliPercent: 0 }, null));
+    quote.editVariant((variant) => setVariantSettings(variant, { taxRateMilliPercent: 0 }));
     const settings = {
       ...quote.catalog.book.settings,
       taxRateMilliPercent: 21_000,

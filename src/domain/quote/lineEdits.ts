@@ -1,7 +1,8 @@
 import { removeById } from '../collections';
 import { omitKey } from '../materials/omitKey';
 import { upsertById } from '../survey/records';
-import { getCalculatedValues, getCustomSourceKey } from './applyLineEdits';
+import { getCalculatedValues, getCustomSourceKey, hasEditMoved } from './applyLineEdits';
+import { UNMATCHED_DESCRIPTION } from './systemLines';
 import type {
   CustomLine,
   LineEdit,
@@ -31,6 +32,20 @@ export function findCustomLine(variant: QuoteVariant, sourceKey: string): Custom
   return variant.edits.customLines.find(({ id }) => getCustomSourceKey(id) === sourceKey);
 }
 
+export function hasNoPrice({ pricing }: Pick<QuoteLine, 'pricing'>): boolean {
+  return pricing === 'unmatched' || pricing === 'unpriced';
+}
+
+export function isSwapped({ edits }: QuoteVariant, line: QuoteLine): boolean {
+  return edits.swaps[line.sourceKey] === line.sku;
+}
+
+/** Whether the calculated values have moved since the installer edited `line`. */
+export function needsReview({ edits }: QuoteVariant, line: QuoteLine): boolean {
+  const edit = edits.lines[line.sourceKey];
+  return edit !== undefined && hasEditMoved(edit, getCalculatedValues(line));
+}
+
 export function resetLine(variant: QuoteVariant, sourceKey: string): QuoteVariant {
   return setEdits(variant, { lines: omitKey(variant.edits.lines, sourceKey) });
 }
@@ -49,8 +64,24 @@ function changeLineEdit(variant: QuoteVariant, line: QuoteLine, changes: Partial
   return setEdits(variant, { lines: { ...variant.edits.lines, [line.sourceKey]: edit } });
 }
 
+/** The values that an editor starts from. An unmatched unit starts from its requirement. */
+export function getLineInput({
+  description,
+  quantityMilli,
+  unitPriceMinor,
+  pricing,
+  equipment,
+}: QuoteLine): LineInput {
+  return {
+    description: description === UNMATCHED_DESCRIPTION && equipment ? equipment.requirement : description,
+    quantityMilli,
+    unitPriceMinor: hasNoPrice({ pricing }) ? null : unitPriceMinor,
+  };
+}
+
 /** Stores only the values that differ from the calculated ones, so that the others keep following the survey. */
-export function editLine(variant: QuoteVariant, line: QuoteLine, input: LineInput): QuoteVariant {
+export function editLine(variant: QuoteVariant, line: QuoteLine, changes: Partial<LineInput>): QuoteVariant {
+  const input = { ...getLineInput(line), ...changes };
   const calculated = getCalculatedValues(line);
   const hasPriceRow = line.unitCostMinor !== null;
   const isRequirement = !hasPriceRow && input.description === line.equipment?.requirement;

@@ -10,7 +10,7 @@ import { editLine, findLine, saveCustomLine, setLineRemoved, swapUnit } from './
 import { indexPriceBook } from './priceCatalog';
 import { recalculateVariants } from './recalculateVariants';
 import type { QuoteVariant } from './types';
-import { setVariantTerms, updateVariant } from './variants';
+import { setDiscount, setVariantSettings, updateVariant } from './variants';
 
 const { visit: exampleVisit, catalogsByBookId } = loadQuotedVisit('single-split');
 const parameters = { seed: 20_270_110, numRuns: 150 };
@@ -28,7 +28,7 @@ type Edits = typeof arbitraryEdits extends fc.Arbitrary<infer Value> ? Value : n
 
 function applyEdits(original: QuoteVariant, edits: Edits): QuoteVariant {
   const { lines } = original.result;
-  const { quantityMilli, unitPriceMinor } = edits;
+  const { quantityMilli, unitPriceMinor, taxRateMilliPercent, depositMilliPercent } = edits;
   const values = { description: 'Edited', quantityMilli, unitPriceMinor };
   let variant = editLine(original, lines[edits.lineIndex % lines.length]!, values);
   variant = setLineRemoved(variant, lines[edits.removedIndex % lines.length]!, true);
@@ -40,11 +40,8 @@ function applyEdits(original: QuoteVariant, edits: Edits): QuoteVariant {
     unitCostMinor: null,
   });
   variant = swapUnit(variant, 'indoor:system-0-unit-0', 'NV-W71');
-  return setVariantTerms(
-    variant,
-    { ...variant, ...edits },
-    { kind: 'percent', milliPercent: edits.discountMilliPercent },
-  );
+  variant = setVariantSettings(variant, { taxRateMilliPercent, depositMilliPercent });
+  return setDiscount(variant, { kind: 'percent', milliPercent: edits.discountMilliPercent });
 }
 
 function quoteSurvey(survey: Survey, visit = exampleVisit): Visit {

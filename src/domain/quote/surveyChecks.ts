@@ -1,16 +1,25 @@
+import { calculateRoomCapacity } from '../capacity/roomCapacity';
 import type { SystemPlan, UnitPlan } from '../capacity/systemPlans';
 import { getRunName, listPipeRuns } from '../pipes/pipeRuns';
+import type { SurveyTarget } from '../survey/completeness';
 import type { CheckCode, FailedCheck } from './types';
-
-type CheckSubject = Partial<Pick<FailedCheck, 'sourceKey' | 'systemId' | 'indoorUnitId'>>;
 
 export function createCheck(
   severity: FailedCheck['severity'],
   code: CheckCode,
   message: string,
-  { sourceKey = null, systemId = null, indoorUnitId = null }: CheckSubject = {},
+  { sourceKey = null, surveyTarget = null }: Partial<Pick<FailedCheck, 'sourceKey' | 'surveyTarget'>> = {},
 ): FailedCheck {
-  return { code, severity, message, sourceKey, systemId, indoorUnitId };
+  return { code, severity, message, sourceKey, surveyTarget };
+}
+
+function createGapError(message: string, surveyTarget: SurveyTarget): FailedCheck {
+  return createCheck('error', 'survey_incomplete', message, { surveyTarget });
+}
+
+function createBlankWarning(name: string, quantityNames: string[], surveyTarget: SurveyTarget): FailedCheck {
+  const message = `${name}: nothing entered for ${quantityNames.join(', ')}, so none is included.`;
+  return createCheck('warning', 'quantity_not_measured', message, { surveyTarget });
 }
 
 function listBlankQuantities({ unit }: UnitPlan): string[] {
@@ -24,53 +33,48 @@ function listBlankQuantities({ unit }: UnitPlan): string[] {
   return quantities.filter(([, value]) => value === null).map(([name]) => name);
 }
 
-function checkUnit(
-  plan: UnitPlan,
-  unitNumber: number,
-  { system, name: systemName }: SystemPlan,
-): FailedCheck[] {
-  const subject = { systemId: system.id, indoorUnitId: plan.unit.id };
-  const checks: FailedCheck[] = [];
+function checkUnit(plan: UnitPlan, unitNumber: number, { system, name }: SystemPlan): FailedCheck[] {
+  const surveyTarget: SurveyTarget = { kind: 'system', systemId: system.id, unitId: plan.unit.id };
   if (plan.rooms.length === 0) {
-    checks.push(
-      createCheck('error', 'unit_without_room', `${systemName}: unit ${unitNumber} has no room.`, subject),
-    );
-  } else if (plan.requiredW === null) {
-    const message = `${plan.name}: a room has no size yet, so no unit can be chosen.`;
-    checks.push(createCheck('error', 'survey_incomplete', message, subject));
+    return [
+      createCheck('error', 'unit_without_room', `${name}: unit ${unitNumber} has no room.`, { surveyTarget }),
+    ];
+  }
+  const unsizedRoom =
+    plan.requiredW === null && plan.rooms.find((room) => calculateRoomCapacity(room).effectiveW === null);
+  if (unsizedRoom) {
+    const message = `${unsizedRoom.name} has no size yet, so no unit can be chosen.`;
+    return [createGapError(message, { kind: 'room', roomId: unsizedRoom.id })];
   }
   const blankQuantities = listBlankQuantities(plan);
-  if (blankQuantities.length > 0) {
-    const message = `${plan.name}: nothing entered for ${blankQuantities.join(', ')}, so none is priced.`;
-    checks.push(createCheck('warning', 'quantity_not_measured', message, subject));
-  }
-  return checks;
+  return blankQuantities.length > 0 ? [createBlankWarning(plan.name, blankQuantities, surveyTarget)] : [];
 }
 
 function checkSystem(plan: SystemPlan): FailedCheck[] {
   const { system, name, units } = plan;
-  const systemId = system.id;
-  if (units.length === 0)
-    return [createCheck('error', 'survey_incomplete', `${name} has no indoor unit.`, { systemId })];
+  const target = { kind: 'system', systemId: system.id } as const;
+  if (units.length === 0) return [createGapError(`${name} has no indoor unit.`, target)];
 
   const runChecks = listPipeRuns(system, [])
     .filter((run) => run.lengthMm === null)
     .map((run) =>
-      createCheck('error', 'survey_incomplete', `${getRunName(run, plan)}: the pipe route is not measured.`, {
-        systemId,
-        indoorUnitId: run.kind === 'route' ? run.indoorUnitId : null,
-      }),
+      createGapError(
+        `${getRunName(run, plan)}: the pipe route is not measured.`,
+        run.kind === 'route' ? { ...target, unitId: run.indoorUnitId } : target,
+      ),
     );
-  const checks = [...runChecks, ...units.flatMap((unit, index) => checkUnit(unit, index + 1, plan))];
-  if (system.electrics.cableMm === null) {
-    const message = `${name}: no power cable run entered, so none is priced.`;
-    checks.push(createCheck('warning', 'cable_not_measured', message, { systemId }));
-  }
-  return checks;
+  return [
+    ...runChecks,
+    ...units.flatMap((unit, index) => checkUnit(unit, index + 1, plan)),
+    ...(system.electrics.cableMm === null
+      ? [createBlankWarning(name, ['power cable'], { kind: 'electrics' })]
+      : []),
+  ];
 }
 
-/** Gaps in the survey that leave something out of every variant's price. */
+/** Gaps in the survey that leave something out of the schedule and of every variant's price. */
 export function checkSurvey(plans: readonly SystemPlan[]): FailedCheck[] {
-  if (plans.length === 0) return [createCheck('error', 'survey_incomplete', 'The survey has no system yet.')];
+  if (plans.length === 0)
+    return [createGapError('The survey has no system yet.', { kind: 'system', systemId: null })];
   return plans.flatMap(checkSystem);
 }

@@ -1,4 +1,5 @@
 import { planSystems, type SystemPlan } from '../capacity/systemPlans';
+import { formatKilowatts } from '../format';
 import { findCapacityIndex, listCandidates } from '../matching/equipmentIndex';
 import { listMatchedPipeRuns } from '../matching/matchedPipework';
 import { matchSystem } from '../matching/matchSystem';
@@ -6,6 +7,7 @@ import type { EquipmentItem } from '../matching/types';
 import { listUnitSlots, type UnitSlot } from '../matching/unitSlots';
 import { omitKey } from '../materials/omitKey';
 import type { Survey } from '../survey/types';
+import { normalizeSearchText } from '../text';
 import { calculateVariant, prepareQuoteBasis, reportSystem, type QuotedSurvey } from './calculateVariant';
 import { swapUnit } from './lineEdits';
 import type { PriceCatalog } from './priceCatalog';
@@ -71,6 +73,21 @@ export function getSwapOptions(
       return { slot, automaticSlot, plan, items: orderItems(catalog, slot, automaticSlot) };
   }
   return null;
+}
+
+export function searchItems(items: EquipmentItem[], query: string): EquipmentItem[] {
+  const searchText = normalizeSearchText(query);
+  if (searchText === '') return items;
+  return items.filter(({ sku, description, series = '' }) =>
+    normalizeSearchText(`${sku} ${description} ${series}`).includes(searchText),
+  );
+}
+
+/** "7.5 kW required, 5.59 kW load". */
+export function describeNeed({ name, requiredW, minimumW }: UnitSlot): string {
+  if (requiredW === null || minimumW === null) return name;
+  const load = minimumW < requiredW ? `, ${formatKilowatts(minimumW)} load` : '';
+  return `${formatKilowatts(requiredW)} required${load}`;
 }
 
 function getCoverage(

@@ -8,7 +8,7 @@ import type { PriceCatalog } from './priceCatalog';
 import { createPricedLine, createUnpricedLine } from './priceLines';
 import type { QuoteLine } from './types';
 
-const UNMATCHED_DESCRIPTION = 'No matching unit';
+export const UNMATCHED_DESCRIPTION = 'No matching unit';
 
 export function createEquipmentLine(slot: UnitSlot, catalog: PriceCatalog): QuoteLine {
   const { match, systemId, indoorUnitId, name, unitType, requiredW } = slot;

@@ -2,6 +2,7 @@ import type { PricingSettings } from '../company/types';
 import type { ExtraMaterial } from '../materials/types';
 import type { LimitCheck, LimitCode } from '../matching/types';
 import type { LinkTarget, PriceCategory, PriceUnit } from '../prices/types';
+import type { SurveyTarget } from '../survey/completeness';
 
 export type QuoteLineKind = 'equipment' | 'material' | 'labour' | 'accessory' | 'extra_pipe' | 'custom';
 
@@ -57,7 +58,6 @@ export type CheckCode =
   | 'unit_without_room'
   | 'survey_incomplete'
   | 'quantity_not_measured'
-  | 'cable_not_measured'
   | 'unit_undersized'
   | 'override_needs_review'
   | 'edit_needs_review';
@@ -66,10 +66,10 @@ export interface FailedCheck {
   code: CheckCode;
   severity: 'error' | 'warning';
   message: string;
-  /** The line, system and unit that the remedies act on, where the check concerns one. */
+  /** The line that the remedies act on. */
   sourceKey: string | null;
-  systemId: string | null;
-  indoorUnitId: string | null;
+  /** The part of the survey that can resolve the check. */
+  surveyTarget: SurveyTarget | null;
 }
 
 /** One system against the limits of its outdoor unit. */

@@ -1,3 +1,6 @@
+import { formatPercent } from '../format';
+import type { ExtraMaterial } from '../materials/types';
+import type { PriceItem } from '../prices/types';
 import { calculateVariant, prepareQuoteBasis, type QuotedSurvey } from './calculateVariant';
 import { compareSnapshots, snapshotCalculatedLines, type LineChange } from './lineChanges';
 import type { PriceCatalog } from './priceCatalog';
@@ -9,10 +12,34 @@ export interface CurrentPrices {
   extraPrices: VariantEdits['extraPrices'];
 }
 
+export interface SettingChange {
+  label: string;
+  previous: string;
+  current: string;
+}
+
 export interface PriceUpdatePreview {
   updatedVariant: QuoteVariant;
   lineChanges: LineChange[];
+  settingChanges: SettingChange[];
+  previousTotalMinor: number;
   differenceMinor: number;
+}
+
+/** The prices that `items` give the extra materials that came from the price list. */
+export function getExtraPrices(
+  extras: readonly ExtraMaterial[],
+  items: readonly PriceItem[],
+): CurrentPrices['extraPrices'] {
+  const itemsBySku = new Map<string | null, PriceItem>(items.map((item) => [item.sku, item]));
+  return Object.fromEntries(
+    extras.flatMap(({ id, sku }) => {
+      const item = itemsBySku.get(sku);
+      return item
+        ? [[id, { costMinor: item.costMinor, markupMilliPercent: item.markupMilliPercent ?? null }]]
+        : [];
+    }),
+  );
 }
 
 /** Moves `variant` to the current prices and settings. Its edits, and the settings changed on it, are kept. */
@@ -35,6 +62,18 @@ export function updateVariantPrices(
   return { ...updated, result: calculateVariant(prepareQuoteBasis(survey), updated, catalog) };
 }
 
+const settingFormats: [string, (variant: QuoteVariant) => string][] = [
+  ['Currency', (variant) => variant.currency],
+  ['Tax', (variant) => `${formatPercent(variant.taxRateMilliPercent)} ${variant.taxName}`],
+  ['Deposit', (variant) => formatPercent(variant.depositMilliPercent)],
+];
+
+function listSettingChanges(previous: QuoteVariant, current: QuoteVariant): SettingChange[] {
+  return settingFormats
+    .map(([label, format]) => ({ label, previous: format(previous), current: format(current) }))
+    .filter((change) => change.previous !== change.current);
+}
+
 export function previewPriceUpdate(
   survey: QuotedSurvey,
   variant: QuoteVariant,
@@ -45,6 +84,8 @@ export function previewPriceUpdate(
   return {
     updatedVariant,
     lineChanges: compareSnapshots(snapshotCalculatedLines(variant.result), snapshotCalculatedLines(result)),
+    settingChanges: listSettingChanges(variant, updatedVariant),
+    previousTotalMinor: variant.result.totals.totalMinor,
     differenceMinor: result.totals.totalMinor - variant.result.totals.totalMinor,
   };
 }

@@ -2,6 +2,7 @@ import { formatKilowatts, formatQuantity } from '../format';
 import { describeFailedLimit } from '../matching/describeLimits';
 import { limitSeverities } from '../matching/limits';
 import type { UnitSlot } from '../matching/unitSlots';
+import type { SurveyTarget } from '../survey/completeness';
 import { createCheck } from './surveyChecks';
 import type { FailedCheck, QuoteLine, SystemReport } from './types';
 
@@ -10,10 +11,15 @@ import type { FailedCheck, QuoteLine, SystemReport } from './types';
  * that have no price. Removing such a line does not resolve it, since the system would lack a unit.
  */
 export function checkUnitSlot(slot: UnitSlot, unmatchedKeys: ReadonlySet<string>): FailedCheck[] {
-  const { match, name, requiredW, minimumW, systemId } = slot;
+  const { match, name, requiredW, minimumW, systemId, indoorUnitId } = slot;
   // `checkSurvey` reports a unit whose capacity is unknown.
   if (requiredW === null || minimumW === null) return [];
-  const subject = { sourceKey: match.sourceKey, systemId };
+  const surveyTarget: SurveyTarget = {
+    kind: 'system',
+    systemId,
+    ...(indoorUnitId && { unitId: indoorUnitId }),
+  };
+  const subject = { sourceKey: match.sourceKey, surveyTarget };
   if (unmatchedKeys.has(match.sourceKey)) {
     const message = `${name} needs ${formatKilowatts(requiredW)}. ${match.reason}.`;
     return [createCheck('error', 'no_matching_unit', message, subject)];
@@ -30,7 +36,10 @@ export function checkSystemReport(report: SystemReport): FailedCheck[] {
     .filter((limit) => limit.status === 'failed')
     .map((limit) => {
       const message = `${name}: ${describeFailedLimit(limit, outdoorSku ?? 'the outdoor unit')}`;
-      return createCheck(limitSeverities[limit.code], limit.code, message, { sourceKey, systemId });
+      return createCheck(limitSeverities[limit.code], limit.code, message, {
+        sourceKey,
+        surveyTarget: { kind: 'system', systemId },
+      });
     });
 }
 

@@ -4,8 +4,6 @@ import { normalizeBrand } from '../text';
 import type { Visit } from '../visit/types';
 import type { Discount, QuoteVariant, VariantSettings } from './types';
 
-const variantSettingKeys = ['currency', 'taxRateMilliPercent', 'depositMilliPercent'] as const;
-
 export function includesBrand(brands: readonly string[], brand: string): boolean {
   return brands.some((candidate) => normalizeBrand(candidate) === normalizeBrand(brand));
 }
@@ -53,20 +51,17 @@ export function restoreVariant(
   return offeredVariant ? offerVariant(restoredVisit, offeredVariant.id) : restoredVisit;
 }
 
-/** Records each changed setting as the installer's own, so that a price update keeps it. */
-export function setVariantTerms(
-  variant: QuoteVariant,
-  settings: VariantSettings,
-  discount: Discount | null,
-): QuoteVariant {
-  const changedKeys = variantSettingKeys.filter((key) => settings[key] !== variant[key]);
-  const changes: Partial<VariantSettings> = Object.fromEntries(
-    changedKeys.map((key) => [key, settings[key]]),
-  );
-  return {
-    ...variant,
-    ...changes,
-    discount,
-    edits: { ...variant.edits, settings: { ...variant.edits.settings, ...changes } },
-  };
+/** Records `changes` as the installer's own, so that a price update keeps them. */
+export function setVariantSettings(variant: QuoteVariant, changes: Partial<VariantSettings>): QuoteVariant {
+  const settings = { ...variant.edits.settings, ...changes };
+  return { ...variant, ...changes, edits: { ...variant.edits, settings } };
+}
+
+export function setDiscount(variant: QuoteVariant, discount: Discount | null): QuoteVariant {
+  return { ...variant, discount };
+}
+
+/** The remembered brands that the price list still has, or its only brand. */
+export function suggestBrands(listBrands: readonly string[], rememberedBrands: readonly string[]): string[] {
+  return listBrands.filter((brand) => listBrands.length === 1 || includesBrand(rememberedBrands, brand));
 }
