@@ -22,15 +22,19 @@ export const documentTitles: Record<DocumentKind, string> = {
   order_list: 'Order list',
 };
 
-/** At four bytes per character, a whole file name stays under the limit of 255 bytes. */
 const MAX_CUSTOMER_NAME_LENGTH = 40;
+/** Keeps a whole file name under the limit of 255 bytes. iOS stores the name decomposed. */
+const MAX_CUSTOMER_NAME_BYTES = 180;
 
 /** ASCII other than letters, digits and `&'-`, then control, invisible and text-direction characters. */
 const unsafeCharacters = /(?:[^A-Za-z0-9&'\u00a1-\uffff-]|[\u200b-\u200f\u2028-\u202f\u2060-\u206f\ufeff])+/g;
 
 function toFileNamePart(text: string): string {
   const safeText = text.normalize('NFC').replace(unsafeCharacters, ' ').trim();
-  return Array.from(safeText).slice(0, MAX_CUSTOMER_NAME_LENGTH).join('').trim();
+  const characters = Array.from(safeText).slice(0, MAX_CUSTOMER_NAME_LENGTH);
+  // A UTF-16 code unit takes at most three bytes in UTF-8.
+  while (characters.join('').normalize('NFD').length * 3 > MAX_CUSTOMER_NAME_BYTES) characters.pop();
+  return characters.join('').trim();
 }
 
 /** "Q-0001", or "Q-0001 rev 2" after the first revision. */

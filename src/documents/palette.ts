@@ -16,7 +16,7 @@ const BLACK: Rgb = [0, 0, 0];
 const MIN_CONTRAST_RATIO = 4.5;
 
 function parseColor(color: string): Rgb {
-  return [1, 3, 5].map((index) => parseInt(color.slice(index, index + 2), 16) || 0);
+  return [1, 3, 5].map((index) => parseInt(color.slice(index, index + 2), 16) & 0xff);
 }
 
 function formatColor(color: Rgb): string {
