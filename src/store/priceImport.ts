@@ -4,6 +4,7 @@ import { loadMapping, saveMapping } from '../database/priceListRepository';
 import { describeError } from '../domain/errors';
 import { exportPriceList } from '../domain/prices/exportPriceList';
 import {
+  assertMappingComplete,
   type ColumnMapping,
   getLayoutKey,
   listMissingFields,
@@ -12,12 +13,7 @@ import {
 import type { DecimalMark } from '../domain/prices/import/numberFormat';
 import { readRows } from '../domain/prices/import/readRows';
 import { readTable, type Table } from '../domain/prices/import/readTable';
-import {
-  AmbiguousNumberError,
-  assertFileSize,
-  createRefusal,
-  ImportRefusedError,
-} from '../domain/prices/import/refusals';
+import { AmbiguousNumberError, assertFileSize, ImportRefusedError } from '../domain/prices/import/refusals';
 import { type ImportReview, reviewImport } from '../domain/prices/import/review';
 import { createStarterPriceList, STARTER_FILE_NAME } from '../domain/prices/starterPriceList';
 import type { CoreDependencies } from './createStores';
@@ -168,7 +164,7 @@ export function createPriceImport(
 
       async submitMapping(source) {
         await runAction(async () => {
-          if (source.mapping.columnIndexes.costMinor === undefined) throw createRefusal('noPrices');
+          assertMappingComplete(source.table.headers, source.mapping);
           await checkRows(source);
           // Files without headings cannot be told apart, so their mapping is always shown again.
           rememberMapping(source, source.table.headers.some(Boolean));

@@ -6,7 +6,8 @@ import { applyLinks } from './applyLinks';
 import { getStatedPipeSize, unitTypes } from './equipmentRange';
 import { priceKeys } from './import/vocabulary';
 import { formatTarget } from './labels';
-import { getTargetKey } from './links';
+import { findMaterialLink, getTargetKey } from './links';
+import type { LinkSuggestion, LinkSuggestions } from './suggestLinks';
 import type {
   EquipmentRange,
   LinkTarget,
@@ -138,4 +139,34 @@ export function listGaps({ materials, labour }: PriceCoverage): string[] {
       .filter((entry) => !entry.isCovered)
       .map((entry) => `No price for ${lowerFirstLetter(formatTarget(entry.target))}${describeScope(entry)}`),
   ];
+}
+
+export function countCoverage({ materials, labour }: PriceCoverage): {
+  coveredCount: number;
+  requiredCount: number;
+} {
+  const required = [...materials, ...labour.filter((entry) => entry.isRequired)];
+  return { coveredCount: required.filter((entry) => entry.isCovered).length, requiredCount: required.length };
+}
+
+interface MaterialGroups {
+  /** For materials that have neither a row nor a link. */
+  suggested: LinkSuggestion[];
+  unpriced: MaterialCoverage[];
+  priced: MaterialCoverage[];
+}
+
+export function groupByPriceStatus(
+  { materials }: PriceCoverage,
+  links: PriceLinks,
+  suggestions: LinkSuggestions,
+): MaterialGroups {
+  const groups: MaterialGroups = { suggested: [], unpriced: [], priced: [] };
+  for (const material of materials) {
+    const isUntouched = material.items.length === 0 && !findMaterialLink(links, material.target);
+    const suggestion = suggestions.materials.get(getTargetKey(material.target));
+    if (isUntouched && suggestion) groups.suggested.push(suggestion);
+    else groups[material.isCovered ? 'priced' : 'unpriced'].push(material);
+  }
+  return groups;
 }

@@ -1,5 +1,4 @@
 import { getPipeSizeKey } from '../pipes/pipeSizes';
-import type { UnitType } from '../survey/types';
 import { priceKeyDefinitions } from './labels';
 import type { MaterialLink, MaterialTarget, PriceItem, PriceLinks, PriceSource } from './types';
 
@@ -25,13 +24,14 @@ export function removeMaterialLink(links: PriceLinks, target: MaterialTarget): P
   };
 }
 
-export function setLabourRate(links: PriceLinks, labourRate: PriceSource | null): PriceLinks {
-  return { ...links, labourRate };
+export function findMaterialLink(links: PriceLinks, target: MaterialTarget): MaterialLink | undefined {
+  return links.materials.find((link) => getTargetKey(link) === getTargetKey(target));
 }
 
-/** `null` returns the unit type to the price list's own labour rows. */
-export function setLabourHours(links: PriceLinks, unitType: UnitType, hoursMilli: number | null): PriceLinks {
-  const { [unitType]: _replacedHours, ...otherHours } = links.labourHoursMilli;
-  const labourHoursMilli = hoursMilli === null ? otherHours : { ...otherHours, [unitType]: hoursMilli };
-  return { ...links, labourHoursMilli };
+export function linkMaterial(
+  links: PriceLinks,
+  { materialKey, pipeSize }: MaterialTarget,
+  source: PriceSource,
+): PriceLinks {
+  return addMaterialLinks(links, [{ materialKey, pipeSize, source }]);
 }

@@ -10,7 +10,7 @@ import type { MaterialTarget, PriceItem, PriceKey, PriceListContent } from './ty
 export const STARTER_FILE_NAME = 'Example prices.csv';
 
 /** Brand, SKUs and descriptions all say "example", so a quote priced from them cannot pass as real. */
-const EXAMPLE_BRAND = 'Example brand';
+export const EXAMPLE_BRAND = 'Example brand';
 
 const splitCapacitiesKw = [2.5, 3.5, 5, 7.1, 10, 12.5];
 

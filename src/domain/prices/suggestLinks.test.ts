@@ -47,6 +47,6 @@ describe('suggestLinks', () => {
   });
 
   it('suggests a row priced by the hour as the labour rate', () => {
-    expect(suggestFor('Engineer', 'hour').labourRate?.sku).toBe('S1');
+    expect(suggestFor('Engineer', 'hour').labourRates).toMatchObject([{ sku: 'S1' }]);
   });
 });

@@ -14,11 +14,13 @@ export interface LinkSuggestion {
 export interface LinkSuggestions {
   /** By `getTargetKey`. */
   materials: Map<string, LinkSuggestion>;
-  labourRate: PriceItem | undefined;
+  /** The first row of each distinct hourly cost. */
+  labourRates: PriceItem[];
 }
 
 /** Only the start of a description names the product. */
 const MAX_DESCRIPTION_LENGTH = 160;
+const MAX_RATE_COUNT = 6;
 
 /** Parts that mention a material without being it. */
 const fittingPattern =
@@ -93,12 +95,13 @@ function isHourlyRate(item: PriceItem): boolean {
 
 /** Guesses from descriptions, for the installer to confirm. The first row that fits a target is suggested. */
 export function* suggestLinks(items: readonly PriceItem[]): Task<LinkSuggestions> {
-  const suggestions: LinkSuggestions = { materials: new Map(), labourRate: undefined };
+  const suggestions: LinkSuggestions = { materials: new Map(), labourRates: [] };
   for (const [index, item] of items.entries()) {
     if (index % ROWS_PER_STEP === ROWS_PER_STEP - 1) yield index / items.length;
     if (item.category === 'equipment') continue;
     if (isHourlyRate(item)) {
-      suggestions.labourRate ??= item;
+      const isNewRate = suggestions.labourRates.every(({ costMinor }) => costMinor !== item.costMinor);
+      if (isNewRate && suggestions.labourRates.length < MAX_RATE_COUNT) suggestions.labourRates.push(item);
       continue;
     }
     const link = suggestLink(item);

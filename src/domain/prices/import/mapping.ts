@@ -35,7 +35,7 @@ function findColumnIndex(headers: string[], field: PriceField): number | undefin
 }
 
 /** The unit that a capacity column's heading states, else kW. */
-export function getHeaderCapacityUnit(header: string): CapacityUnit {
+function getHeaderCapacityUnit(header: string): CapacityUnit {
   return findCapacityUnit(normalizeHeader(header)) ?? 'kW';
 }
 
@@ -59,6 +59,22 @@ export function recognizeColumns(headers: string[]): ColumnMapping {
   };
 }
 
+/** `undefined` means that the file has no column for `field`. */
+export function assignColumn(
+  mapping: ColumnMapping,
+  headers: string[],
+  field: PriceField,
+  index: number | undefined,
+): ColumnMapping {
+  const columnIndexes = { ...mapping.columnIndexes, [field]: index };
+  if (field !== 'capacityW' || index === undefined) return { ...mapping, columnIndexes };
+  return { ...mapping, columnIndexes, capacityUnit: getHeaderCapacityUnit(headers[index] ?? '') };
+}
+
+export function assignTerm<Value>(terms: [string, Value][], text: string, value: Value): [string, Value][] {
+  return [...new Map(terms).set(text, value)];
+}
+
 export function listMissingFields({ columnIndexes, fixedCategory }: ColumnMapping): PriceField[] {
   const requiredFields: PriceField[] = fixedCategory
     ? ['sku', 'costMinor']
@@ -66,8 +82,8 @@ export function listMissingFields({ columnIndexes, fixedCategory }: ColumnMappin
   return requiredFields.filter((field) => columnIndexes[field] === undefined);
 }
 
-/** Whether any heading could be a price, in English or a neighbouring language. A blank one could. */
-export function hasPriceHeader(headers: string[]): boolean {
+/** Whether any heading could be a price, in English or a neighbouring language. */
+function hasPriceHeader(headers: string[]): boolean {
   const pricePattern =
     /price|cost|trade|\bnett?\b|rrp|amount|\brate\b|preis|prix|prezzo|precio|[£€$]|gbp|eur\b/i;
   return (
@@ -76,9 +92,14 @@ export function hasPriceHeader(headers: string[]): boolean {
   );
 }
 
+/** No column is chosen as the price, and no heading suggests one. */
+export function lacksPrices(headers: string[], mapping: ColumnMapping): boolean {
+  return mapping.columnIndexes.costMinor === undefined && !hasPriceHeader(headers);
+}
+
 export function assertMappingComplete(headers: string[], mapping: ColumnMapping): void {
   const missingFields = listMissingFields(mapping);
-  if (missingFields.includes('costMinor') && !hasPriceHeader(headers)) throw createRefusal('noPrices');
+  if (lacksPrices(headers, mapping)) throw createRefusal('noPrices');
   if (missingFields.length === 0) return;
   const missingHeaders = missingFields.map((field) => columns[field].header).join(', ');
   throw new ImportRefusedError(

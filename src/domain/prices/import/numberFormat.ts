@@ -18,6 +18,14 @@ function findOwnDecimalMark(digits: string): DecimalMark | undefined {
   return fitsPoint ? '.' : ',';
 }
 
+/** Both readings of an ambiguous number such as "1,299", in thousandths. */
+export function listReadings(digits: string): { decimalMark: DecimalMark; valueMilli: number }[] {
+  return (['.', ','] as const).map((decimalMark) => ({
+    decimalMark,
+    valueMilli: parseNumber(digits, 3, () => decimalMark) ?? 0,
+  }));
+}
+
 /** The distinct decimal marks that the numbers in `cells` prove. */
 export function listDecimalMarks(cells: string[]): DecimalMark[] {
   const marks = cells.map((cell) => findOwnDecimalMark(/\d[\d.,]*/.exec(cell)?.[0] ?? ''));

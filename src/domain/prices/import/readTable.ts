@@ -5,7 +5,13 @@ import Papa from 'papaparse';
 
 import type { Task } from '../task';
 import { findDelimiter, findHeader, isBlankCell, SAMPLE_ROW_COUNT } from './layout';
-import { assertFileSize, createRefusal, createUnclosedQuoteRefusal, MAX_ROW_COUNT } from './refusals';
+import {
+  assertFileSize,
+  createRefusal,
+  createUnclosedQuoteRefusal,
+  MAX_COLUMN_COUNT,
+  MAX_ROW_COUNT,
+} from './refusals';
 
 export interface TableRow {
   /** The row number that a spreadsheet shows. */
@@ -90,7 +96,8 @@ export function* readTable(bytes: Uint8Array): Task<Table> {
   const { headers, firstDataIndex } = findHeader(allRows.slice(0, SAMPLE_ROW_COUNT).map((row) => row.cells));
   const rows = allRows.slice(firstDataIndex);
   if (headers.length < 2) throw createRefusal('oneColumn');
+  if (headers.slice(MAX_COLUMN_COUNT).some(Boolean)) throw createRefusal('tooManyColumns');
   if (rows.length === 0) throw createRefusal('noRows');
   if (rows.length > MAX_ROW_COUNT) throw createRefusal('tooManyRows');
-  return { headers, rows, delimiter };
+  return { headers: headers.slice(0, MAX_COLUMN_COUNT), rows, delimiter };
 }

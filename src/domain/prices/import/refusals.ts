@@ -2,6 +2,7 @@ import { UserFacingError } from '../../errors';
 
 export const MAX_FILE_BYTES = 20 * 1024 * 1024;
 export const MAX_ROW_COUNT = 50_000;
+export const MAX_COLUMN_COUNT = 200;
 
 /** The whole file is unusable. `title` names the cause and `remedy` says what to do, both for the installer. */
 export class ImportRefusedError extends UserFacingError {
@@ -37,6 +38,10 @@ const refusalTexts = {
   empty: ['This file is empty', 'Check that you saved the sheet with your prices on it.'],
   noRows: ['This file has headings but no rows', 'Add your prices below the headings and save it again.'],
   oneColumn: ['This file has only one column', `Each row needs a code and a price. ${SAVE_AS_CSV}`],
+  tooManyColumns: [
+    'This file has more than 200 columns',
+    'Delete the columns that you don’t need and save it again.',
+  ],
   tooLarge: ['This file is larger than 20 MB', REMOVE_ROWS],
   tooManyRows: ['This file has more than 50,000 rows', REMOVE_ROWS],
   noPrices: ['This file has no prices', `A list of models alone can’t price a quote. ${ASK_SUPPLIER}`],

@@ -30,10 +30,11 @@ export type ChangeKind = 'added' | 'changed' | 'removed';
 export interface ImportReview {
   list: ParsedPriceList;
   range: EquipmentRange;
-  /** `null` on the first import. */
-  changes: Record<ChangeKind, ItemChange[]> | null;
+  changes: Record<ChangeKind, ItemChange[]>;
   /** What a quote would still lack. */
   gaps: string[];
+  /** Linking materials or setting labour would close some of `gaps`. */
+  needsLinks: boolean;
   /** Valid content that the installer may not have intended. */
   warnings: string[];
 }
@@ -49,7 +50,7 @@ const MAX_LISTED_COUNT = 3;
 const USUAL_AUTOMATIC_ROW_COUNT = 40;
 
 /** "A, B, C and 4 more". */
-function formatFirstValues(values: (string | number)[]): string {
+export function formatFirstValues(values: (string | number)[]): string {
   const restCount = values.length - MAX_LISTED_COUNT;
   return values.slice(0, MAX_LISTED_COUNT).join(', ') + (restCount > 0 ? ` and ${restCount} more` : '');
 }
@@ -122,11 +123,13 @@ function listEquipmentGaps(range: EquipmentRange): string[] {
 export function* reviewImport(list: ReadRowsResult, context: ReviewContext): Task<ImportReview> {
   const { items, markupRules, errors } = list;
   const range = getEquipmentRange(items);
+  const priceGaps = listGaps(getPriceCoverage(items, context.links, range));
   return {
     list: { items, markupRules, errors },
     range,
-    changes: context.currentList && (yield* compareItems(context.currentList.items, items)),
-    gaps: [...listEquipmentGaps(range), ...listGaps(getPriceCoverage(items, context.links, range))],
+    changes: yield* compareItems(context.currentList?.items ?? [], items),
+    gaps: [...listEquipmentGaps(range), ...priceGaps],
+    needsLinks: priceGaps.length > 0,
     warnings: listWarnings(list, context),
   };
 }

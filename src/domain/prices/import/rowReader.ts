@@ -35,7 +35,7 @@ function getDefaultUnit({ category, materialKey, quantityBasis }: PriceItem): Pr
 }
 
 function completeEquipment(item: PriceItem, mapping: ColumnMapping): RowResult {
-  if (mapping.fixedBrand) item.brand ??= mapping.fixedBrand;
+  if (mapping.fixedBrand.trim()) item.brand ??= mapping.fixedBrand.trim();
   if (mapping.fixedUnitType) item.unitType ??= mapping.fixedUnitType;
   if (mapping.isPricedAsSets && indoorUnitTypes.some((type) => type === item.unitType)) {
     item.includesOutdoor ??= true;
