@@ -25,14 +25,18 @@ function measureMb(relativePaths: string[]): number {
 }
 
 function checkPlatform(platform: string, { bundle, assets }: PlatformExport): string[] {
-  const appMb = measureMb([bundle, ...assets.filter(({ ext }) => ext !== MAP_EXTENSION).map((asset) => asset.path)]);
+  const appMb = measureMb([
+    bundle,
+    ...assets.filter(({ ext }) => ext !== MAP_EXTENSION).map((asset) => asset.path),
+  ]);
   const mapMb = measureMb(assets.filter(({ ext }) => ext === MAP_EXTENSION).map((asset) => asset.path));
   console.log(`${platform}: bundle and assets ${appMb.toFixed(2)} MB, map tiles ${mapMb.toFixed(2)} MB`);
 
   // Metro lists every module and asset by its path from the project root.
   const { sources } = readJson<{ sources: string[] }>(`${bundle}.map`);
   const failures = sources.filter((source) => /^\/?dev\//.test(source)).map((source) => `contains ${source}`);
-  if (!sources.some((source) => /^\/?App\.tsx$/.test(source))) failures.push('has no App.tsx in its source map');
+  if (!sources.some((source) => /^\/?App\.tsx$/.test(source)))
+    failures.push('has no App.tsx in its source map');
   if (appMb > MAX_APP_MB) failures.push(`exceeds ${MAX_APP_MB} MB without the map tiles`);
   if (mapMb > MAX_MAP_MB) failures.push(`has map tiles over ${MAX_MAP_MB} MB`);
   return failures.map((failure) => `The ${platform} export ${failure}`);

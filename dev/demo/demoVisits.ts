@@ -97,6 +97,7 @@ export const demoVisits: VisitSeed[] = [
     },
     example: 'multi-split',
     edit: addSiteNotes,
+    hasPhotos: true,
     brands: ['Norvane', 'Kaldera'],
     stage: 'offered',
   },

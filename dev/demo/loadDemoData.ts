@@ -15,6 +15,8 @@ export async function loadDemoData(
   await seeder.addCompany(
     name === 'long' ? { name: longCompanyName, defaultMarkupMilliPercent: LARGE_MARKUP_MILLI_PERCENT } : {},
   );
-  if (name === 'company' || name === 'prices') return;
+  if (name === 'company') return;
+  await seeder.importPriceList();
+  if (name === 'prices') return;
   for (const seed of name === 'long' ? longVisits : demoVisits) await seeder.addVisit(seed);
 }

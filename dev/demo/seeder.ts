@@ -1,15 +1,15 @@
 import { openDatabase } from '../../src/database/database';
 import type { CompanyProfile } from '../../src/domain/company/types';
 import { addDaysToIsoDate, toIsoDate } from '../../src/domain/dates';
-import { priceBooks } from '../../src/database/schema/prices';
+import { parsePriceList } from '../../src/domain/prices/parsePriceList';
 import { createVariant } from '../../src/domain/quote/createVariant';
-import { buildBookFromCsv } from '../cli/buildBookFromCsv';
 import { addVariant, offerVariant } from '../../src/domain/quote/variants';
 import type { Visit, VisitDetails } from '../../src/domain/visit/types';
 import type { Services } from '../../src/services/services';
 import { createStores, type Stores } from '../../src/store/createStores';
 import type { CaseName } from '../fixtures/quoteCases';
 import { demoCompany } from './demoCompany';
+import { addDemoPhotos } from './demoPhotos';
 import { getExampleSurvey } from './exampleSurveys';
 
 export interface DemoFiles {
@@ -27,7 +27,8 @@ export interface VisitSeed {
   ageDays?: number;
   /** Applied before the variants are added. */
   edit?: (visit: Visit) => Visit;
-  /** One variant each. Needs the price list. */
+  hasPhotos?: boolean;
+  /** One variant each. Imports the example price list if there is none. */
   brands?: string[];
   /** How far the first variant has gone. */
   stage?: 'offered' | 'sent' | 'accepted' | 'declined';
@@ -37,6 +38,8 @@ export interface VisitSeed {
 export interface Seeder {
   stores: Stores;
   addCompany(changes?: Partial<CompanyProfile>): Promise<void>;
+  /** The example price list by default. */
+  importPriceList(csv?: Uint8Array): Promise<void>;
   /** Resolves to the visit's ID. */
   addVisit(seed?: VisitSeed): Promise<string>;
 }
@@ -55,11 +58,13 @@ export async function createSeeder(services: Services, demoFiles: DemoFiles): Pr
   const stores = await createStores({ services, database, reloadStores: () => undefined });
   const { addVisit, editVisit, getVisit } = stores.visits.getState();
 
+  function importPriceList(csv = demoFiles.priceList): Promise<void> {
+    return stores.prices.getState().replaceList('prices.csv', parsePriceList(csv));
+  }
+
   async function addBrand(visitId: string, brand: string): Promise<void> {
-    const book = buildBookFromCsv(demoFiles.priceList, brand, stores.company.getState().company);
-    await database.write((queries) =>
-      queries.insert(priceBooks).values({ id: book.id, book }).onConflictDoNothing(),
-    );
+    if (!stores.prices.getState().summary) await importPriceList();
+    const book = await stores.prices.getState().getCurrentBook(brand);
     const catalog = stores.catalogs.getState().addCatalog(book);
     await editVisit(visitId, (visit) =>
       addVariant(visit, createVariant(services.createId(), visit, catalog)),
@@ -82,16 +87,18 @@ export async function createSeeder(services: Services, demoFiles: DemoFiles): Pr
 
   return {
     stores,
+    importPriceList,
     async addCompany(changes) {
       const logoPath = `company/logo-${services.createId()}.png`;
       await services.files.write(logoPath, demoFiles.logo);
       await stores.company.getState().updateCompany({ ...demoCompany, logoPath, ...changes });
     },
-    async addVisit({ example, details, ageDays = 0, edit, brands = [], stage } = {}) {
+    async addVisit({ example, details, ageDays = 0, edit, hasPhotos, brands = [], stage } = {}) {
       const visitDate = addDaysToIsoDate(toIsoDate(services.clock.getTime()), -ageDays);
       const visitId = await addVisit({ ...defaultDetails, visitDate, ...details });
       if (example) await editVisit(visitId, (visit) => ({ ...visit, ...getExampleSurvey(example).survey }));
       if (edit) await editVisit(visitId, edit);
+      if (hasPhotos) await addDemoPhotos(services, stores, visitId, demoFiles);
       for (const brand of brands) await addBrand(visitId, brand);
       if (stage) await advanceQuote(visitId, stage);
       return visitId;

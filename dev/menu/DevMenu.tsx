@@ -42,7 +42,7 @@ export function DevMenu({ environment, controls }: DevMenuProps): ReactElement {
       <SafeAreaProvider>
         <SafeAreaView style={styles.page}>
           <ScrollView contentContainerStyle={styles.content}>
-            <Text variant="title" role="heading">
+            <Text variant="pageTitle" role="heading">
               Dev menu
             </Text>
             <DataSection controls={controls} onChanged={handleRestart} />

@@ -14,8 +14,11 @@ function openFile({ name, bytes }: OutboxFile): void {
   const blob = isPdf
     ? new Blob([getPrintedHtml(bytes)], { type: 'text/html;charset=utf-8' })
     : new Blob([new Uint8Array(bytes)]);
-  const attributes = isPdf ? { target: '_blank' } : { download: name };
-  Object.assign(document.createElement('a'), { href: URL.createObjectURL(blob), ...attributes }).click();
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(blob);
+  if (isPdf) link.target = '_blank';
+  else link.download = name;
+  link.click();
 }
 
 export function OutboxSection({ outbox }: { outbox: OutboxStore }): ReactElement {

@@ -12,8 +12,8 @@ export const projectRoot = path.resolve(__dirname, '../..');
 export const port = Number(process.env.E2E_PORT ?? 8790);
 export const phoneViewport = { width: 390, height: 844 };
 
-function findChromium(): string {
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
+export function findChromium(): string {
+  const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
   const pathCandidates = CHROMIUM_NAMES.flatMap((name) => directories.map((entry) => path.join(entry, name)));
   const executablePath =
     process.env.CHROMIUM_PATH ?? [...pathCandidates, ...MACOS_CHROMIUM_PATHS].find(existsSync);
