@@ -2,8 +2,7 @@ import { openDatabase } from '../../src/database/database';
 import type { CompanyProfile } from '../../src/domain/company/types';
 import { addDaysToIsoDate, toIsoDate } from '../../src/domain/dates';
 import { parsePriceList } from '../../src/domain/prices/parsePriceList';
-import { createVariant } from '../../src/domain/quote/createVariant';
-import { addVariant, offerVariant } from '../../src/domain/quote/variants';
+import { offerVariant } from '../../src/domain/quote/variants';
 import type { Visit, VisitDetails } from '../../src/domain/visit/types';
 import type { Services } from '../../src/services/services';
 import { createStores, type Stores } from '../../src/store/createStores';
@@ -62,13 +61,9 @@ export async function createSeeder(services: Services, demoFiles: DemoFiles): Pr
     return stores.prices.getState().replaceList('prices.csv', parsePriceList(csv));
   }
 
-  async function addBrand(visitId: string, brand: string): Promise<void> {
+  async function addVariants(visitId: string, brands: string[]): Promise<void> {
     if (!stores.prices.getState().summary) await importPriceList();
-    const book = await stores.prices.getState().getCurrentBook(brand);
-    const catalog = stores.catalogs.getState().addCatalog(book);
-    await editVisit(visitId, (visit) =>
-      addVariant(visit, createVariant(services.createId(), visit, catalog)),
-    );
+    await stores.quotes.addVariants(visitId, brands);
   }
 
   async function advanceQuote(visitId: string, stage: NonNullable<VisitSeed['stage']>): Promise<void> {
@@ -93,13 +88,13 @@ export async function createSeeder(services: Services, demoFiles: DemoFiles): Pr
       await services.files.write(logoPath, demoFiles.logo);
       await stores.company.getState().updateCompany({ ...demoCompany, logoPath, ...changes });
     },
-    async addVisit({ example, details, ageDays = 0, edit, hasPhotos, brands = [], stage } = {}) {
+    async addVisit({ example, details, ageDays = 0, edit, hasPhotos, brands, stage } = {}) {
       const visitDate = addDaysToIsoDate(toIsoDate(services.clock.getTime()), -ageDays);
       const visitId = await addVisit({ ...defaultDetails, visitDate, ...details });
       if (example) await editVisit(visitId, (visit) => ({ ...visit, ...getExampleSurvey(example).survey }));
       if (edit) await editVisit(visitId, edit);
       if (hasPhotos) await addDemoPhotos(services, stores, visitId, demoFiles);
-      for (const brand of brands) await addBrand(visitId, brand);
+      if (brands) await addVariants(visitId, brands);
       if (stage) await advanceQuote(visitId, stage);
       return visitId;
     },

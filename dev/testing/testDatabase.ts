@@ -1,11 +1,17 @@
 import type { SqlConnection } from '../../src/services/sql';
-import { openSqlJsConnection } from './sqlJsConnection';
+import { openSqlJsConnection, type SqlJsConnection } from './sqlJsConnection';
 
 export interface TestDatabase {
   /** Opens what the previous connection had committed, as a restarted app does. */
   open(): Promise<SqlConnection>;
   /** The database file that the next `open` reads. */
   setBytes(bytes: Uint8Array): void;
+}
+
+function exportCommittedBytes(connection: SqlJsConnection): Uint8Array {
+  // sql.js runs the statement synchronously, and rejects it when no transaction is open.
+  connection.execute('ROLLBACK').catch(() => undefined);
+  return connection.exportBytes();
 }
 
 export function createTestDatabase(): TestDatabase {
@@ -19,11 +25,11 @@ export function createTestDatabase(): TestDatabase {
     setBytes,
     async open() {
       const connection = await openSqlJsConnection(readBytes());
-      readBytes = () => connection.exportBytes();
+      readBytes = () => exportCommittedBytes(connection);
       return {
         ...connection,
         close() {
-          setBytes(connection.exportBytes());
+          setBytes(exportCommittedBytes(connection));
           return connection.close();
         },
       };

@@ -2,7 +2,7 @@ import { openDatabaseAsync } from 'expo-sqlite';
 
 import type { SqlConnection, SqlValue } from '../sql';
 
-export const DATABASE_NAME = 'lineset.db';
+const DATABASE_NAME = 'lineset.db';
 
 export async function openSqlConnection(): Promise<SqlConnection> {
   const database = await openDatabaseAsync(DATABASE_NAME);
