@@ -2,13 +2,14 @@ import { createCanvas, loadImage } from '@napi-rs/canvas';
 import type { Page } from '@playwright/test';
 
 import { markColors } from '../src/domain/media/markStyle';
+import { HomePage } from './pages/HomePage';
 import { outsideWallPhotoPath, PhotosPage, roomPhotoPath } from './pages/PhotosPage';
 import type { AppDriver } from './support/AppDriver';
 import { expect, test } from './support/test';
 
 async function openPhotos(page: Page, app: AppDriver): Promise<PhotosPage> {
   const photos = new PhotosPage(page, app);
-  await photos.getButton(/^Marcus Bell/).click();
+  await new HomePage(page).openVisit('Marcus Bell');
   await photos.open();
   return photos;
 }

@@ -3,6 +3,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { AppDriver } from '../support/AppDriver';
 import { projectRoot } from '../support/environment';
+import { VisitPage } from './VisitPage';
 
 export const roomPhotoPath = path.join(projectRoot, 'dev/demo/images/room.jpg');
 export const outsideWallPhotoPath = path.join(projectRoot, 'dev/demo/images/outside-wall.jpg');
@@ -30,7 +31,7 @@ export class PhotosPage {
 
   /** From any tab of a visit. */
   async open(): Promise<void> {
-    await this.page.getByRole('tab', { name: 'Photos' }).click();
+    await new VisitPage(this.page).openTab('Photos');
   }
 
   async addPhotos(...filePaths: string[]): Promise<void> {
@@ -52,7 +53,7 @@ export class PhotosPage {
 
   /** Drags the pointer through `points`. One point is a tap. */
   async draw(...points: CanvasPoint[]): Promise<void> {
-    const canvas = this.page.getByRole('img', { name: /^(Photo to mark up|Sketch sheet)$/ });
+    const canvas = this.page.getByRole('img', { name: /^(Photo to mark up|Sketch sheet|Signature)$/ });
     await canvas.hover();
     const box = (await canvas.boundingBox())!;
     for (const [index, [x, y]] of points.entries()) {

@@ -1,9 +1,10 @@
+import { HomePage } from '../pages/HomePage';
 import { outsideWallPhotoPath, PhotosPage, roomPhotoPath } from '../pages/PhotosPage';
 import type { Scene, SceneContext } from '../support/scenes';
 
-async function openPhotos({ page, app }: SceneContext, customerName: RegExp): Promise<PhotosPage> {
+async function openPhotos({ page, app }: SceneContext, customerName: string): Promise<PhotosPage> {
   const photos = new PhotosPage(page, app);
-  await photos.getButton(customerName).click();
+  await new HomePage(page).openVisit(customerName);
   await photos.open();
   return photos;
 }
@@ -17,7 +18,7 @@ export const scenes: Scene[] = [
         demoData: 'long',
         settings: { cameraPermission: 'undetermined', cameraPromptAnswer: 'blocked' },
       });
-      const photos = await openPhotos(context, /^Featherstonehaugh/);
+      const photos = await openPhotos(context, 'Featherstonehaugh');
       await capture('empty');
       await photos.getButton('Add photo').click();
       await capture('add-photo');
@@ -50,7 +51,7 @@ export const scenes: Scene[] = [
     async run(context) {
       const { app, capture } = context;
       await app.open({ demoData: 'visits' });
-      const photos = await openPhotos(context, /^Priya Raman/);
+      const photos = await openPhotos(context, 'Priya Raman');
       await capture('tab');
       await photos.getButton(/^Multi-split photo 1/).click();
       await capture('viewer');
@@ -71,7 +72,7 @@ export const scenes: Scene[] = [
       await capture('discard-marks');
 
       await app.restart();
-      await openPhotos(context, /^Priya Raman/);
+      await openPhotos(context, 'Priya Raman');
       await photos.getButton(/^Multi-split photo 1/).click();
       await capture('unsaved-marks');
     },
@@ -81,7 +82,7 @@ export const scenes: Scene[] = [
     async run(context) {
       const { app, capture } = context;
       await app.open({ demoData: 'visits' });
-      const photos = await openPhotos(context, /^Priya Raman/);
+      const photos = await openPhotos(context, 'Priya Raman');
       await photos.getButton('Sketch').click();
       await capture('sketch-empty');
       await photos.getButton('Close').click();
@@ -98,7 +99,7 @@ export const scenes: Scene[] = [
       const { app, page, capture } = context;
       await app.open({ demoData: 'visits', billing: { account: 'expired' } });
       await page.getByRole('button', { name: 'View visits' }).click();
-      const photos = await openPhotos(context, /^Priya Raman/);
+      const photos = await openPhotos(context, 'Priya Raman');
       await capture('tab-read-only');
       await photos.getButton(/^Lounge photo 1/).click();
       await capture('viewer-read-only');
