@@ -11,7 +11,7 @@ import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Sheet } from '../../components/Sheet';
-import { currencies } from '../../domain/company/defaultCompany';
+import { currencyNames } from '../../domain/company/currencyNames';
 import { formatMoney, getCurrencySymbol } from '../../domain/format';
 import { getTermsFields, termsSchema } from '../../domain/quote/fields';
 import { calculateMargin } from '../../domain/quote/totals';
@@ -25,7 +25,7 @@ const discountOptions: ChoiceOption<Discount['kind']>[] = [
   { value: 'percent', label: 'Percentage off' },
   { value: 'amount', label: 'Amount off' },
 ];
-const currencyOptions = currencies.map((currency) => ({ value: currency, label: currency }));
+const currencyOptions = Object.keys(currencyNames).map((currency) => ({ value: currency, label: currency }));
 
 function applyTerms(variant: QuoteVariant, changes: Partial<z.output<typeof termsSchema>>): QuoteVariant {
   const { discountMilliPercent: milliPercent, discountMinor: amountMinor, ...settings } = changes;
