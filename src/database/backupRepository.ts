@@ -8,6 +8,7 @@ import type { Database, Queries } from './database';
 import { readValue, writeValue } from './keyValueRepository';
 import { SCHEMA_VERSION } from './migrate';
 import { readLastQuoteNumber } from './quoteNumberRepository';
+import { priceItems } from './schema/prices';
 import { deviceState, settings } from './schema/settings';
 import { documents, drawings, photos, visitFiles, visits } from './schema/visits';
 
@@ -46,6 +47,7 @@ export function archiveDatabase(
         photoCount: await countRows(queries, photos),
         drawingCount: await countRows(queries, drawings),
         documentCount: await countRows(queries, documents),
+        priceItemCount: await countRows(queries, priceItems),
       },
     });
     for (const table of await listArchivedTables(connection)) {

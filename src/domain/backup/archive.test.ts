@@ -16,6 +16,7 @@ const manifest: Manifest = {
     photoCount: 1,
     drawingCount: 0,
     documentCount: 0,
+    priceItemCount: 0,
   },
 };
 const page: TablePage = { table: 'visits', columns: ['id', 'total', 'note'], rows: [['Émile', 1.5, null]] };

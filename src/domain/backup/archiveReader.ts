@@ -8,7 +8,7 @@ import {
   indexSchema,
   MANIFEST_ENTRY_NAME,
   manifestSchema,
-  MAX_JSON_ENTRY_BYTES,
+  MAX_BUFFERED_BYTES,
   tablePageSchema,
   versionsSchema,
   type Manifest,
@@ -35,7 +35,7 @@ export interface ArchiveReader {
 }
 
 async function readJson<T>(source: ByteSource, entry: ZipEntry, schema: z.ZodType<T>): Promise<T> {
-  if (entry.sizeBytes > MAX_JSON_ENTRY_BYTES) {
+  if (entry.sizeBytes > MAX_BUFFERED_BYTES) {
     throw new BackupError('damaged', `entry=${entry.name} has sizeBytes=${entry.sizeBytes}`);
   }
   const bytes = await readZipEntry(source, entry);

@@ -3,7 +3,7 @@ import {
   FILE_ENTRY_PREFIX,
   INDEX_ENTRY_NAME,
   MANIFEST_ENTRY_NAME,
-  MAX_JSON_ENTRY_BYTES,
+  MAX_BUFFERED_BYTES,
   type Manifest,
   type TablePage,
 } from './format';
@@ -24,8 +24,8 @@ export function createArchiveWriter(writeChunk: (chunk: Uint8Array) => Promise<v
 
   async function addJson(name: string, value: object): Promise<void> {
     const bytes = strToU8(JSON.stringify(value));
-    if (bytes.length > MAX_JSON_ENTRY_BYTES) {
-      throw new RangeError(`entry=${name} has sizeBytes=${bytes.length}, above ${MAX_JSON_ENTRY_BYTES}`);
+    if (bytes.length > MAX_BUFFERED_BYTES) {
+      throw new RangeError(`entry=${name} has sizeBytes=${bytes.length}, above ${MAX_BUFFERED_BYTES}`);
     }
     await zip.addBytes(name, bytes);
   }

@@ -5,8 +5,8 @@ export const FORMAT_VERSION = 1;
 export const MANIFEST_ENTRY_NAME = 'lineset-backup.json';
 export const INDEX_ENTRY_NAME = 'index.json';
 export const FILE_ENTRY_PREFIX = 'files/';
-/** A JSON entry is read into memory whole. */
-export const MAX_JSON_ENTRY_BYTES = 64 * 1024 * 1024;
+/** The limit for what is read into memory whole: a JSON entry, or the zip's central directory. */
+export const MAX_BUFFERED_BYTES = 64 * 1024 * 1024;
 
 export const CHUNK_SIZE_BYTES = 256 * 1024;
 
@@ -27,6 +27,7 @@ export const manifestSchema = versionsSchema.extend({
     photoCount: countSchema,
     drawingCount: countSchema,
     documentCount: countSchema,
+    priceItemCount: countSchema,
   }),
 });
 

@@ -6,7 +6,7 @@
  */
 import { strFromU8, ZipPassThrough } from 'fflate';
 import { BackupError } from './backupError';
-import { CHUNK_SIZE_BYTES } from './format';
+import { CHUNK_SIZE_BYTES, MAX_BUFFERED_BYTES } from './format';
 
 export interface ByteSource {
   sizeBytes: number;
@@ -98,16 +98,30 @@ function parseLocation(header: DataView, extra: DataView): Pick<ZipEntry, 'sizeB
   return { sizeBytes, headerOffset };
 }
 
+/** Reads the central directory and the end records into memory, with one call to `source`. */
+async function bufferDirectory(source: ByteSource, directoryOffset: number): Promise<ByteSource> {
+  const sizeBytes = source.sizeBytes - directoryOffset;
+  if (sizeBytes < 0 || sizeBytes > MAX_BUFFERED_BYTES) {
+    throw new BackupError('damaged', `central directory has sizeBytes=${sizeBytes}`);
+  }
+  const bytes = await source.read(directoryOffset, sizeBytes);
+  return {
+    sizeBytes,
+    read: (offset, byteCount) => Promise.resolve(bytes.subarray(offset, offset + byteCount)),
+  };
+}
+
 export async function readZipDirectory(source: ByteSource): Promise<ZipEntry[]> {
-  const directory = await locateDirectory(source);
+  const { entryCount, offset: directoryOffset } = await locateDirectory(source);
+  const directory = await bufferDirectory(source, directoryOffset);
   const entries: ZipEntry[] = [];
-  let offset = directory.offset;
-  while (entries.length < directory.entryCount) {
-    const header = await readRecord(source, offset, DIRECTORY_HEADER);
+  let offset = 0;
+  while (entries.length < entryCount) {
+    const header = await readRecord(directory, offset, DIRECTORY_HEADER);
     const nameLength = header.getUint16(28, true);
     const extraLength = header.getUint16(30, true);
     offset += DIRECTORY_HEADER.sizeBytes;
-    const nameAndExtra = await readRange(source, offset, nameLength + extraLength);
+    const nameAndExtra = await readRange(directory, offset, nameLength + extraLength);
     entries.push({
       name: strFromU8(nameAndExtra.subarray(0, nameLength)),
       crc32: header.getInt32(16, true),

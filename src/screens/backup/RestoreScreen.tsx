@@ -69,6 +69,7 @@ export function RestoreScreen(): ReactElement | null {
           <ListRow icon="photo-camera" title={formatCount(contents.photoCount, 'photo')} />
           <ListRow icon="draw" title={formatCount(contents.drawingCount, 'drawing')} />
           <ListRow icon="picture-as-pdf" title={formatCount(contents.documentCount, 'document')} />
+          <ListRow icon="sell" title={formatCount(contents.priceItemCount, 'price list item')} />
         </RowGroup>
       </Section>
       <Banner

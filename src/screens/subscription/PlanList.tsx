@@ -25,6 +25,7 @@ export function PlanList({ plans, selectedId, isDisabled, onSelect }: PlanListPr
               value={plan.localizedPrice}
               valueDetail={`per ${planLabels[plan.id].period}`}
               isSelected={plan.id === selectedId}
+              isAccented
               isDisabled={isDisabled}
               onPress={() => onSelect(plan.id)}
             />
