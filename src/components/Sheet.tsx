@@ -79,6 +79,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     padding: theme.spacing.sm,
+    paddingTop: theme.spacing.md,
     paddingLeft: theme.spacing.lg,
   },
   titles: { flex: 1 },

@@ -36,5 +36,5 @@ export function StatusFilter({ value, onChange }: StatusFilterProps): ReactEleme
 
 const styles = StyleSheet.create({
   scroller: { marginHorizontal: -theme.spacing.lg },
-  chips: { gap: theme.spacing.sm, paddingHorizontal: theme.spacing.lg },
+  chips: { gap: 6, paddingHorizontal: theme.spacing.lg },
 });
