@@ -42,7 +42,7 @@ export function formatQuoteReference(quoteNumber: number, revisionNumber: number
   return formatQuoteNumber(quoteNumber) + (revisionNumber > 1 ? ` rev ${revisionNumber}` : '');
 }
 
-/** "Quotation Q-0001 - Priya Raman". It is safe as a file name. */
+/** "Quotation Q-0001 - Priya Raman". It is safe as a file name and in a CSS string. */
 export function getDocumentName(content: DocumentContent): string {
   const quotation = content.kind === 'visit_report' ? null : content.quotation;
   const { customerName } = content.kind === 'visit_report' ? content.visit : content.quotation.customer;

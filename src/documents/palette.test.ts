@@ -1,4 +1,4 @@
-import { createPalette } from './palette';
+import { createPalette, neutralColors } from './palette';
 
 describe('createPalette', () => {
   it('uses a dark colour as it is, with white text on it', () => {
@@ -9,9 +9,12 @@ describe('createPalette', () => {
     expect(createPalette('#FFE98A')).toMatchObject({ fill: '#ffe98a', textOnFill: '#000000' });
   });
 
-  it('darkens white to a grey that meets WCAG AA on white', () => {
-    // #767676 is the lightest grey with a contrast ratio of 4.5 on white.
-    expect(parseInt(createPalette('#FFFFFF').accentText.slice(1, 3), 16)).toBeLessThanOrEqual(0x76);
+  it('darkens a bright colour for headings', () => {
+    expect(createPalette('#FF6B00').accentText).toBe('#b34b00');
+  });
+
+  it('uses the text colour for headings when the colour is pale', () => {
+    expect(createPalette('#FFE98A').accentText).toBe(neutralColors.ink);
   });
 
   it.each(['', 'red', '#-1-1-1', '#fff}</style>'])('gives only hexadecimal colours for %j', (color) => {

@@ -10,7 +10,7 @@ import { renderCanvas } from './sections/canvas';
 import { renderFacts, renderParagraphs, renderSection, renderUserText, type Fact } from './sections/elements';
 import { renderInstalledEquipment, renderOptionSummary } from './sections/equipment';
 import { renderCustomer, renderDraftNotice, renderTitle } from './sections/letterhead';
-import { renderLineTables, renderPriceSummary, renderTotals } from './sections/prices';
+import { renderLineTables, renderTotals } from './sections/prices';
 import type { Quote, SignedQuote } from './types';
 
 export function listReferenceFacts(quotation: Quotation): Fact[] {
@@ -24,8 +24,8 @@ function listOtherOptions(quotation: Quotation): QuoteVariant[] {
   return quotation.includesOptions ? quotation.variants.slice(1) : [];
 }
 
-/** The title, the customer, and what is installed where. */
-function renderIntroduction(title: string, quotation: Quotation, variant: QuoteVariant): HtmlValue {
+/** The title, the customer, what is installed where, and the totals. */
+function renderSummary(title: string, { quotation, variant }: Quote): HtmlValue {
   const equipment = renderInstalledEquipment(quotation, variant);
   return [
     renderTitle(title, describeJob(quotation), [
@@ -39,6 +39,7 @@ function renderIntroduction(title: string, quotation: Quotation, variant: QuoteV
       ),
     renderCustomer(quotation.customer),
     equipment && renderSection(`What we will install: ${variant.brand}`, equipment),
+    renderTotals(variant),
   ];
 }
 
@@ -53,29 +54,25 @@ function renderTerms({ company }: Quotation): HtmlValue {
   ];
 }
 
-export function renderShortQuote({ quotation, variant }: Quote): HtmlValue {
-  const options = renderOptionSummary(listOtherOptions(quotation));
+export function renderShortQuote(quote: Quote): HtmlValue {
+  const options = renderOptionSummary(listOtherOptions(quote.quotation));
   return [
-    renderIntroduction('Quotation', quotation, variant),
-    renderTotals(variant, renderPriceSummary(variant)),
+    renderSummary('Quotation', quote),
     options && renderSection('Other options', options),
-    renderTerms(quotation),
+    renderTerms(quote.quotation),
   ];
 }
 
-function renderPriceDetail(variant: QuoteVariant): HtmlValue {
-  return [renderLineTables(variant), renderTotals(variant, renderPriceSummary(variant))];
-}
-
-export function renderDetailedQuote({ quotation, variant }: Quote): HtmlValue {
+export function renderDetailedQuote(quote: Quote): HtmlValue {
+  const { quotation, variant } = quote;
   return [
-    renderIntroduction('Quotation', quotation, variant),
-    renderSection('Prices in detail', renderPriceDetail(variant)),
+    renderSummary('Quotation', quote),
+    renderSection('Prices in detail', renderLineTables(variant)),
     listOtherOptions(quotation).map((option, index) =>
-      renderSection(
-        `Option ${index + 2}: ${option.brand}, instead of ${variant.brand}`,
-        renderPriceDetail(option),
-      ),
+      renderSection(`Option ${index + 2}: ${option.brand}, instead of ${variant.brand}`, [
+        renderTotals(option),
+        renderLineTables(option),
+      ]),
     ),
     renderTerms(quotation),
   ];
@@ -102,11 +99,9 @@ function renderAcceptance({ quotation, variant, signature, signedAt }: SignedQuo
 
 /** The short form of the accepted option, so that signing discloses no line prices. */
 export function renderSignedQuote(signedQuote: SignedQuote): HtmlValue {
-  const { quotation, variant } = signedQuote;
   return [
-    renderIntroduction('Signed quotation', quotation, variant),
-    renderTotals(variant, renderPriceSummary(variant)),
-    renderTerms(quotation),
+    renderSummary('Signed quotation', signedQuote),
+    renderTerms(signedQuote.quotation),
     renderSection('Acceptance', renderAcceptance(signedQuote)),
   ];
 }

@@ -1,10 +1,11 @@
-import { getDocumentName } from './documentNames';
+import { documentTitles, getDocumentName } from './documentNames';
 import { html, trustMarkup, type HtmlValue } from './html';
 import { renderOrderList } from './orderList';
 import { createPalette, type Palette } from './palette';
 import { renderDetailedQuote, renderShortQuote, renderSignedQuote } from './quotes';
-import { renderMaterialSchedule, renderReport } from './report';
+import { renderReport } from './report';
 import { renderDraftNotice, renderFooter, renderLetterhead } from './sections/letterhead';
+import { renderMaterialSchedule } from './sections/materials';
 import { createStyleSheet, SHEET_WIDTH_PX } from './styles';
 import type { DocumentContent, DocumentImages } from './types';
 
@@ -20,13 +21,13 @@ function renderBody(content: DocumentContent, images: DocumentImages, palette: P
     case 'order_list':
       return [letterhead, renderOrderList(content)];
     case 'visit_report':
-      return [letterhead, renderReport(content.visit, images, palette)];
+      return [letterhead, renderReport(documentTitles[content.kind], content.visit, images, palette)];
     case 'full_package':
       return [
         letterhead,
         !content.variant.result.isComplete &&
           renderDraftNotice('The quotation at the end of this package is not final.'),
-        renderReport(content.visit, images, palette),
+        renderReport(documentTitles[content.kind], content.visit, images, palette),
         renderMaterialSchedule(content.visit),
         html`<div class="new-page">${letterhead}${renderDetailedQuote(content)}</div>`,
       ];
@@ -35,6 +36,7 @@ function renderBody(content: DocumentContent, images: DocumentImages, palette: P
 
 /** A self-contained page that can load nothing from a file or a network. `pageCss` is the printer's. */
 export function renderDocument(content: DocumentContent, images: DocumentImages, pageCss: string): string {
+  const name = getDocumentName(content);
   const palette = createPalette(content.company.primaryColor);
   return html`<!DOCTYPE html>
     <html lang="en-GB">
@@ -46,8 +48,8 @@ export function renderDocument(content: DocumentContent, images: DocumentImages,
         />
         <meta name="viewport" content="width=${SHEET_WIDTH_PX}" />
         <meta name="format-detection" content="telephone=no" />
-        <title>${getDocumentName(content)}</title>
-        ${trustMarkup(`<style>${pageCss}${createStyleSheet(palette)}</style>`)}
+        <title>${name}</title>
+        ${trustMarkup(`<style>${pageCss}${createStyleSheet(palette, name)}</style>`)}
       </head>
       <body>
         ${renderBody(content, images, palette)} ${renderFooter(content.company)}

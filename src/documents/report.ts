@@ -1,20 +1,11 @@
 import { formatLongDate } from '../domain/dates';
-import { formatQuantity } from '../domain/format';
 import { noteKindLabels } from '../domain/labels';
-import { calculateMaterials } from '../domain/materials/calculateMaterials';
-import { groupMaterials } from '../domain/materials/groupMaterials';
 import { describeJob } from '../domain/survey/descriptions';
 import { noteKinds, type Note } from '../domain/survey/types';
 import type { Visit } from '../domain/visit/types';
 import { html, type HtmlValue } from './html';
 import type { Palette } from './palette';
-import {
-  renderParagraphs,
-  renderSection,
-  renderTable,
-  renderTextSection,
-  renderUserText,
-} from './sections/elements';
+import { renderParagraphs, renderSection, renderTextSection } from './sections/elements';
 import { renderCustomer, renderTitle } from './sections/letterhead';
 import { renderLocation } from './sections/location';
 import { renderDrawings, renderPhotos } from './sections/media';
@@ -33,9 +24,14 @@ function renderNotes(notes: readonly Note[]): HtmlValue {
 }
 
 /** The survey, without prices. */
-export function renderReport(visit: Visit, images: DocumentImages, palette: Palette): HtmlValue {
+export function renderReport(
+  title: string,
+  visit: Visit,
+  images: DocumentImages,
+  palette: Palette,
+): HtmlValue {
   return [
-    renderTitle('Site visit report', describeJob(visit), [['Visit date', formatLongDate(visit.visitDate)]]),
+    renderTitle(title, describeJob(visit), [['Visit date', formatLongDate(visit.visitDate)]]),
     renderCustomer(visit),
     renderTextSection('Customer requirements', visit.requirements),
     visit.location && renderLocation(visit.location, images.mapUri),
@@ -45,26 +41,4 @@ export function renderReport(visit: Visit, images: DocumentImages, palette: Pale
     renderPhotos(visit, images),
     renderDrawings(visit.drawings),
   ];
-}
-
-export function renderMaterialSchedule(visit: Visit): HtmlValue {
-  const lines = calculateMaterials(visit, visit.materialEdits).filter((line) => line.quantityMilli > 0);
-  const tables = groupMaterials(lines).map((group) =>
-    renderTable(
-      [
-        { title: group.title, widthPercent: 80, renderCell: (line) => renderUserText(line.description) },
-        {
-          title: 'Quantity',
-          widthPercent: 20,
-          isNumeric: true,
-          renderCell: (line) => formatQuantity(line.quantityMilli, line.unit),
-        },
-      ],
-      group.lines,
-    ),
-  );
-  const note = html`<p class="small caption">
-    Capacities and pipe sizes are those of the survey. The quotation lists those of the chosen equipment.
-  </p>`;
-  return tables.length > 0 && renderSection('Material schedule', [tables, note]);
 }

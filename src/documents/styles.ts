@@ -1,24 +1,19 @@
-import type { Palette } from './palette';
+import { neutralColors, type Palette } from './palette';
 
 /** The width of an A4 sheet in CSS pixels. */
 export const SHEET_WIDTH_PX = 794;
 
-export const neutralColors = {
-  ink: '#16202e',
-  muted: '#566478',
-  rule: '#dde3ea',
-  panel: '#f3f5f8',
-  paper: '#ffffff',
-  warning: '#92400e',
-  warningPanel: '#fef3c7',
-};
-
 /**
  * iOS prints no background without `print-color-adjust`, and lays the page out about 6% narrower and
- * shorter than Android, so widths are percentages and nothing has the height of a page.
+ * shorter than Android, so widths are percentages and nothing has the height of a page. Only
+ * Android prints the page margin's `documentName` and page number.
  */
-export function createStyleSheet({ fill, textOnFill, accentText, tint }: Palette): string {
+export function createStyleSheet(
+  { fill, textOnFill, accentText, tint }: Palette,
+  documentName: string,
+): string {
   const { ink, muted, rule, panel, paper, warning, warningPanel } = neutralColors;
+  const marginTextCss = `color: ${muted}; font: 9px Roboto, Arial, sans-serif;`;
   return `
 * { box-sizing: border-box; margin: 0; padding: 0; }
 html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: 100%; }
@@ -37,6 +32,7 @@ h2 { color: ${accentText}; font-size: 14px; margin: 18px 0 6px; }
 h3 { font-size: 12px; margin: 12px 0 4px; }
 h2, h3, thead, .lead-in { break-after: avoid; }
 tr, .unbroken, .row, figure { break-inside: avoid; }
+tr:has(.long), table.unbroken:has(.long) { break-inside: auto; }
 .new-page { break-before: page; }
 .row { display: flex; justify-content: space-between; }
 .muted { color: ${muted}; }
@@ -49,6 +45,7 @@ tr, .unbroken, .row, figure { break-inside: avoid; }
 .letterhead { align-items: center; border-top: 6px solid ${fill}; padding: 14px 0 12px; }
 .letterhead img { display: block; max-width: 100%; max-height: 68px; }
 .brand { width: 48%; color: ${accentText}; font-size: 20px; font-weight: 700; line-height: 1.15; }
+.company { font-size: 14px; }
 .contact { width: 48%; text-align: right; }
 .title { align-items: flex-end; border-top: 1px solid ${rule}; padding: 16px 0 12px; }
 .title p { margin-top: 3px; }
@@ -66,14 +63,15 @@ tr, .unbroken, .row, figure { break-inside: avoid; }
 table { width: 100%; border-collapse: collapse; table-layout: fixed; }
 th, td { padding: 5px 10px 5px 0; text-align: left; vertical-align: top; }
 thead th { border-bottom: 1.5px solid ${accentText}; vertical-align: bottom; }
+thead th:first-child { color: ${accentText}; }
 td { border-bottom: 1px solid ${rule}; }
 th:last-child, td:last-child { padding-right: 0; }
-table + table, table + .unbroken { margin-top: 12px; }
+table + table, table + .panel, .settlement + table { margin-top: 12px; }
 .number { text-align: right; font-variant-numeric: tabular-nums; }
 
 .settlement { align-items: flex-start; margin-top: 18px; }
 .settlement .aside { width: 47%; }
-.settlement h2 { margin-top: 0; }
+h2 + .settlement { margin-top: 0; }
 .totals { width: 48%; }
 .totals .row { padding: 3px 12px; }
 .totals .number { flex: none; padding-left: 12px; }
@@ -91,8 +89,8 @@ table + table, table + .unbroken { margin-top: 12px; }
 .acceptance svg { width: 38%; height: 84px; border-bottom: 1px solid ${ink}; }
 
 .map { align-items: center; }
-.map img { width: 58%; border: 1px solid ${rule}; border-radius: 6px; }
-.map > div { width: 38%; }
+.map img { width: 64%; border: 1px solid ${rule}; border-radius: 6px; }
+.map > div { width: 33%; }
 .map p + p { margin-top: 6px; }
 .diagram { width: 74%; margin: 12px auto; }
 .diagram svg { display: block; width: 100%; break-inside: avoid; }
@@ -111,9 +109,7 @@ footer {
   margin-top: 18px; padding-top: 8px; text-align: center;
 }
 @page {
-  @bottom-right {
-    content: 'Page ' counter(page) ' of ' counter(pages);
-    color: ${muted}; font: 9px Roboto, Arial, sans-serif;
-  }
+  @bottom-left { content: "${documentName}"; ${marginTextCss} }
+  @bottom-right { content: "Page " counter(page) " of " counter(pages); ${marginTextCss} }
 }`;
 }

@@ -1,7 +1,6 @@
 import type { Diagram, DiagramShape, DiagramTone } from '../../domain/diagram/types';
 import { html, type Html } from '../html';
-import type { Palette } from '../palette';
-import { neutralColors } from '../styles';
+import { neutralColors, type Palette } from '../palette';
 
 function renderShape(shape: DiagramShape, colors: Record<DiagramTone, string>): Html {
   switch (shape.kind) {

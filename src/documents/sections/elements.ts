@@ -1,5 +1,9 @@
 import { html, type Html, type HtmlValue } from '../html';
 
+/** A table or a row within these limits moves to the next page whole. A longer one is split. */
+const MAX_UNBROKEN_ROW_COUNT = 8;
+const MAX_UNBROKEN_TEXT_LENGTH = 600;
+
 export interface Column<Row> {
   title: string;
   widthPercent: number;
@@ -11,7 +15,7 @@ export type Fact = readonly [label: string, value: HtmlValue];
 
 /** Text that a user typed. It keeps its line breaks, and right-to-left text cannot reorder its neighbours. */
 export function renderUserText(text: string): Html {
-  return html`<bdi>${text.trim()}</bdi>`;
+  return html`<bdi class="${text.length > MAX_UNBROKEN_TEXT_LENGTH ? 'long' : ''}">${text.trim()}</bdi>`;
 }
 
 /** One paragraph for each text that is not blank. */
@@ -53,7 +57,7 @@ export function renderTable<Row>(columns: readonly Column<Row>[], rows: readonly
   );
   const renderCells = (row: Row): Html[] =>
     columns.map((column) => html`<td class="${getClassName(column)}">${column.renderCell(row)}</td>`);
-  return html`<table>
+  return html`<table class="${rows.length <= MAX_UNBROKEN_ROW_COUNT ? 'unbroken' : ''}">
     <thead>
       <tr>
         ${headerCells}
@@ -68,9 +72,4 @@ export function renderTable<Row>(columns: readonly Column<Row>[], rows: readonly
       )}
     </tbody>
   </table>`;
-}
-
-/** A cell's text, with smaller `detail` beneath it unless that is empty. */
-export function renderDetailedCell(text: string, detail: string | null | undefined): Html {
-  return html`${renderUserText(text)}${detail ? html`<div class="small">${renderUserText(detail)}</div>` : null}`;
 }

@@ -35,16 +35,16 @@ export function renderInstalledEquipment(survey: Survey, variant: QuoteVariant):
   return renderTable(equipmentColumns, rows);
 }
 
-/** "2 × Wall unit 2.5 kW; 1 × Outdoor unit 5.0 kW". */
+/** One line per model: "2 × Wall unit 2.5 kW". */
 function summarizeEquipment(variant: QuoteVariant): string {
   const equipmentLines = variant.result.lines.filter((line) => line.kind === 'equipment');
   return Array.from(
     groupBy(equipmentLines, (line) => line.description),
     ([description, lines]) => {
       const quantityMilli = sumBy(lines, (line) => line.quantityMilli);
-      return `${formatDecimal(quantityMilli, 3)}\u00a0×\u00a0${description}`;
+      return `${formatDecimal(quantityMilli, 3)} × ${description}`;
     },
-  ).join('; ');
+  ).join('\n');
 }
 
 const optionColumns: Column<QuoteVariant>[] = [

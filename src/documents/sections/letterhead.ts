@@ -11,7 +11,7 @@ export function renderLetterhead(company: CompanyProfile, logoUri: string | unde
       ${logoUri ? html`<img src="${logoUri}" alt="Company logo" />` : renderUserText(company.name)}
     </div>
     <div class="contact">
-      ${logoUri ? html`<b>${renderUserText(company.name)}</b>` : null}
+      ${logoUri ? html`<b class="company">${renderUserText(company.name)}</b>` : null}
       <div class="muted">${renderParagraphs([company.address, contactLine])}</div>
     </div>
   </header>`;
@@ -41,7 +41,6 @@ export function renderCustomer(customer: Customer): Html {
 }
 
 export function renderFooter(company: CompanyProfile): Html | null {
-  const identity = [company.name, company.registrationNumbers].filter(Boolean).join(' · ');
-  const paragraphs = renderParagraphs([company.footerText, identity]);
+  const paragraphs = renderParagraphs([company.footerText, company.registrationNumbers]);
   return paragraphs.length > 0 ? html`<footer class="small">${paragraphs}</footer>` : null;
 }

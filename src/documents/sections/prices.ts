@@ -2,11 +2,18 @@ import { formatMoney, formatPercent, formatQuantity } from '../../domain/format'
 import { groupQuoteLines } from '../../domain/quote/groupLines';
 import type { QuoteLine, QuoteVariant } from '../../domain/quote/types';
 import { html, type Html, type HtmlValue } from '../html';
-import { renderDetailedCell, renderTable } from './elements';
+import { renderTable, renderUserText } from './elements';
 import { MISSING_VALUE } from './measurements';
 
 function isAwaitingPrice(line: QuoteLine): boolean {
   return line.pricing === 'unpriced' || line.pricing === 'unmatched';
+}
+
+function renderLineDescription({ description, location }: QuoteLine): HtmlValue {
+  return [
+    renderUserText(description),
+    location && html`<span class="muted"> · ${renderUserText(location)}</span>`,
+  ];
 }
 
 function renderLineAmount(line: QuoteLine, currency: string): HtmlValue {
@@ -22,7 +29,7 @@ export function renderLineTables({ result, currency }: QuoteVariant): HtmlValue 
         {
           title: group.title,
           widthPercent: 55,
-          renderCell: (line) => renderDetailedCell(line.description, line.location),
+          renderCell: renderLineDescription,
         },
         {
           title: 'Quantity',
@@ -50,7 +57,7 @@ export function renderLineTables({ result, currency }: QuoteVariant): HtmlValue 
 }
 
 /** The total of each kind of line. */
-export function renderPriceSummary({ result, currency }: QuoteVariant): HtmlValue {
+function renderPriceSummary({ result, currency }: QuoteVariant): HtmlValue {
   return renderTable(
     [
       {
@@ -70,8 +77,8 @@ export function renderPriceSummary({ result, currency }: QuoteVariant): HtmlValu
   );
 }
 
-/** The totals block, with `aside` at its left. */
-export function renderTotals(variant: QuoteVariant, aside: HtmlValue): Html {
+/** The price summary beside the totals, deposit and balance. */
+export function renderTotals(variant: QuoteVariant): Html {
   const { totals, isComplete } = variant.result;
   const renderAmount = (label: string, amountMinor: number, className = ''): Html =>
     html`<div class="row ${className}">
@@ -92,7 +99,7 @@ export function renderTotals(variant: QuoteVariant, aside: HtmlValue): Html {
     renderAmount('Balance', totals.balanceMinor),
   ];
   return html`<div class="settlement row">
-    <div class="aside">${aside}</div>
+    <div class="aside">${renderPriceSummary(variant)}</div>
     <div class="totals">
       ${rows}
       <div class="instalments">${instalments}</div>

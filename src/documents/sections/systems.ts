@@ -6,7 +6,7 @@ import {
 } from '../../domain/capacity/unitCapacity';
 import { layoutDiagram } from '../../domain/diagram/layoutDiagram';
 import { formatMetres, formatPipeSize } from '../../domain/format';
-import { unitTypeLabels } from '../../domain/labels';
+import { describeUnit } from '../../domain/materials/calculateMaterials';
 import { selectPipeSize } from '../../domain/pipes/pipeSizes';
 import { getSystemName, getUnitName } from '../../domain/survey/descriptions';
 import type { IndoorUnit, Survey, System } from '../../domain/survey/types';
@@ -14,7 +14,6 @@ import { html, type Html, type HtmlValue } from '../html';
 import type { Palette } from '../palette';
 import { renderDiagram } from './diagram';
 import {
-  renderDetailedCell,
   renderFacts,
   renderParagraphs,
   renderSection,
@@ -44,8 +43,10 @@ function createNameColumn(title: string): Column<UnitRow> {
 const routeColumns: Column<UnitRow>[] = [
   {
     ...createNameColumn('Routes'),
-    renderCell: (unit) =>
-      renderDetailedCell(unit.name, `${unitTypeLabels[unit.unitType]}, ${formatCapacity(unit.requiredW)}`),
+    renderCell: ({ name, unitType, requiredW }) => [
+      renderUserText(name),
+      html`<div class="small">${describeUnit(unitType, requiredW)}</div>`,
+    ],
   },
   {
     title: 'Liquid + gas',
