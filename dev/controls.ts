@@ -19,6 +19,8 @@ export interface DevControls {
   configure(changes: Partial<StandInSettings>): void;
   configureBilling(changes: Partial<FakeBillingSettings>): void;
   advanceDays(dayCount: number): void;
+  /** Resolves once the app's pending database writes have been committed. */
+  waitForDatabase(): Promise<void>;
   getOutbox(): Outbox;
   /** Every stored file, by its path in the documents directory. */
   readFiles(): Promise<Record<string, Uint8Array>>;

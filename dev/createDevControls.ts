@@ -32,16 +32,22 @@ async function dropTables(services: Services): Promise<void> {
 }
 
 export function createDevControls(environment: DevEnvironment, lifecycle: AppLifecycleStore): DevControls {
-  const { services, billing, settings, outbox } = environment;
+  const { services, billing, settings, outbox, databaseActivity } = environment;
+
+  /** The app's last writes must end before another set of stores uses the connection. */
+  async function stopApp(): Promise<void> {
+    lifecycle.setState({ isRunning: false });
+    await databaseActivity.waitUntilIdle();
+  }
 
   return {
     startApp: () => lifecycle.setState(({ startCount }) => ({ isRunning: true, startCount: startCount + 1 })),
     async loadDemoData(name) {
-      lifecycle.setState({ isRunning: false });
+      await stopApp();
       await loadDemoData(name, services, await loadBundledDemoFiles(environment.readAssetBytes));
     },
     async wipe() {
-      lifecycle.setState({ isRunning: false });
+      await stopApp();
       settings.setState(defaultStandInSettings);
       outbox.setState(outbox.getInitialState());
       billing.configure(defaultFakeBillingSettings);
@@ -54,6 +60,7 @@ export function createDevControls(environment: DevEnvironment, lifecycle: AppLif
       settings.setState(({ clockOffsetMs }) => ({
         clockOffsetMs: clockOffsetMs + dayCount * millisecondsInDay,
       })),
+    waitForDatabase: () => databaseActivity.waitUntilIdle(),
     getOutbox: () => outbox.getState(),
     async readFiles() {
       const { files } = services;

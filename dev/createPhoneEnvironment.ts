@@ -2,6 +2,7 @@ import KeyValueStore from 'expo-sqlite/kv-store';
 
 import { createExpoServices } from '../src/services/expo/createExpoServices';
 import { createPersistentBilling, type DevEnvironment } from './environment';
+import { createDatabaseActivity } from './standIns/databaseActivity';
 import { createOutboxStore } from './standIns/outbox';
 import { createSettingsStore } from './standIns/settings';
 
@@ -19,6 +20,7 @@ export function createPhoneEnvironment(): DevEnvironment {
     hasStandIns: false,
     settings: createSettingsStore(),
     outbox: createOutboxStore(),
+    databaseActivity: createDatabaseActivity(),
     readAssetBytes: (uri) => services.files.readBytes(uri),
   };
 }

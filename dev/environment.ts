@@ -1,5 +1,6 @@
 import type { Clock } from '../src/services/device';
 import type { Services } from '../src/services/services';
+import type { DatabaseActivity } from './standIns/databaseActivity';
 import { createFakeBilling, type FakeBilling, type FakeBillingSettings } from './standIns/fakeBilling';
 import type { OutboxStore } from './standIns/outbox';
 import type { SettingsStore } from './standIns/settings';
@@ -10,10 +11,11 @@ const BILLING_STORAGE_KEY = 'lineset-billing';
 export interface DevEnvironment {
   services: Services;
   billing: FakeBilling;
-  /** False on a phone, where the real services ignore `settings` and `outbox`. */
+  /** False on a phone, where the real services ignore the three fields below. */
   hasStandIns: boolean;
   settings: SettingsStore;
   outbox: OutboxStore;
+  databaseActivity: DatabaseActivity;
   /** Reads a bundled asset by the URI that `expo-asset` gives it. */
   readAssetBytes: (uri: string) => Promise<Uint8Array>;
 }

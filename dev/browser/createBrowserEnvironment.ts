@@ -9,6 +9,7 @@ import { downloadMapArchive } from '../../src/services/map/mapAsset';
 import { createPersistentBilling, type DevEnvironment } from '../environment';
 import { createCamera } from '../standIns/camera';
 import { applyDatabaseSettings } from '../standIns/database';
+import { createDatabaseActivity } from '../standIns/databaseActivity';
 import { createDevice, createLocator } from '../standIns/device';
 import { applyMapSettings } from '../standIns/fakeMapSnapshot';
 import { createFileStorage } from '../standIns/fileStorage';
@@ -44,6 +45,7 @@ export async function createBrowserEnvironment(): Promise<DevEnvironment> {
 
   const files = createFileStorage(await openBrowserVolume(), settings);
   const context = { files, settings, outbox };
+  const databaseActivity = createDatabaseActivity();
   const clock = { getTime: () => Date.now() + settings.getState().clockOffsetMs };
   const billing = createPersistentBilling(localStorage, clock);
   const mapSnapshot = createBundledMapSnapshot(async () => fetchBytes(await downloadMapArchive()));
@@ -53,9 +55,11 @@ export async function createBrowserEnvironment(): Promise<DevEnvironment> {
     hasStandIns: true,
     settings,
     outbox,
+    databaseActivity,
     readAssetBytes: fetchBytes,
     services: {
-      openDatabase: async () => applyDatabaseSettings(await openSqlConnection(), settings),
+      openDatabase: async () =>
+        applyDatabaseSettings(databaseActivity.track(await openSqlConnection()), settings),
       createId: randomUUID,
       clock,
       device: createDevice(outbox, (listener) => device.onForegroundChange(listener)),

@@ -34,8 +34,9 @@ export class AppDriver {
     await this.page.evaluate(() => window.devControls.startApp());
   }
 
-  /** Kills the app and starts it again. Data, settings and the outbox are kept. */
+  /** Kills the app once its pending writes end, and starts it again. Data, settings and the outbox are kept. */
   async restart(): Promise<void> {
+    await this.page.evaluate(() => window.devControls.waitForDatabase());
     await this.page.reload({ timeout: PAGE_LOAD_TIMEOUT_MS });
     await this.waitForControls();
   }

@@ -12,7 +12,11 @@ export const examplePriceListPath = path.join(projectRoot, 'dev/fixtures/cases/p
 export const test = baseTest.extend<{ app: AppDriver }>({
   app: async ({ page, browser }, provideFixture) => {
     const uncaughtErrors: string[] = [];
-    page.on('pageerror', (error) => uncaughtErrors.push(error.stack ?? error.message));
+    page.on('pageerror', (error) => {
+      uncaughtErrors.push(error.stack ?? error.message);
+      // Otherwise the test would wait out a timeout on a blank page.
+      void page.close();
+    });
     await provideFixture(new AppDriver(page, browser));
     expect(uncaughtErrors).toEqual([]);
   },
