@@ -5,7 +5,8 @@ import { findFieldForHeader } from './headers';
 /** The delimiter and the header are looked for in this many rows from the top. */
 export const SAMPLE_ROW_COUNT = 50;
 
-const delimiters = [',', ';', '\t', '|'];
+/** The first wins a tie. A comma is the likeliest to occur inside values. */
+const delimiters = ['\t', ';', ',', '|'];
 
 export function isBlankCell(cell: string): boolean {
   return cell === '' || cell.trim() === '';
@@ -33,20 +34,35 @@ function findRecognizedHeader(rows: string[][]): { index: number; fieldCount: nu
   return best;
 }
 
-/**
- * Prefers the delimiter that reveals known headings, then the one that gives the widest rows.
- * Papa Parse's own guess is misled by title rows and by decimal commas.
- */
+interface DelimiterScore {
+  delimiter: string;
+  fieldCount: number;
+  /** The rows that have the median number of cells, if that is more than one. */
+  regularRowCount: number;
+  width: number;
+}
+
+function scoreDelimiter(sampleText: string, delimiter: string): DelimiterScore {
+  const config = { delimiter, preview: SAMPLE_ROW_COUNT, skipEmptyLines: true };
+  const rows = Papa.parse<string[]>(sampleText, config).data;
+  const width = getMedian(rows.map((cells) => cells.length));
+  const regularRowCount = width > 1 ? rows.filter((cells) => cells.length === width).length : 0;
+  return { delimiter, fieldCount: findRecognizedHeader(rows).fieldCount, regularRowCount, width };
+}
+
+function compareScores(left: DelimiterScore, right: DelimiterScore): number {
+  return (
+    left.fieldCount - right.fieldCount ||
+    left.regularRowCount - right.regularRowCount ||
+    left.width - right.width
+  );
+}
+
+/** Papa Parse's own guess is misled by title rows and by decimal commas. */
 export function findDelimiter(sampleText: string): string {
-  const candidates = delimiters.map((delimiter) => {
-    const config = { delimiter, preview: SAMPLE_ROW_COUNT, skipEmptyLines: true };
-    const rows = Papa.parse<string[]>(sampleText, config).data;
-    const { fieldCount } = findRecognizedHeader(rows);
-    return { delimiter, fieldCount, width: getMedian(rows.map((cells) => cells.length)) };
-  });
-  return candidates.reduce((best, candidate) =>
-    (candidate.fieldCount - best.fieldCount || candidate.width - best.width) > 0 ? candidate : best,
-  ).delimiter;
+  return delimiters
+    .map((delimiter) => scoreDelimiter(sampleText, delimiter))
+    .reduce((best, score) => (compareScores(score, best) > 0 ? score : best)).delimiter;
 }
 
 /** Skips title rows. A table without a header gets blank headings, so that its first row is kept. */

@@ -94,3 +94,9 @@ it('reads an ambiguous number with the decimal mark that the installer chose', (
   const { items } = runTask(readRows(ambiguous, recognizeColumns(ambiguous.headers), '.'));
   expect(items[0]?.costMinor).toBe(2_999_000);
 });
+
+it('splits unknown headings at semicolons when the values hold more commas', () => {
+  expect(
+    readLines('Ref;Text;Netto', 'A1;Rohr, weiß, 2,5 m;12,50', 'A2;Rohr, grau, 1,5 m;9,50').delimiter,
+  ).toBe(';');
+});

@@ -28,7 +28,7 @@ export function listReadings(digits: string): { decimalMark: DecimalMark; valueM
 
 /** The distinct decimal marks that the numbers in `cells` prove. */
 export function listDecimalMarks(cells: string[]): DecimalMark[] {
-  const marks = cells.map((cell) => findOwnDecimalMark(/\d[\d.,]*/.exec(cell)?.[0] ?? ''));
+  const marks = cells.map((cell) => findOwnDecimalMark(/\d[\d.,\s'’]{0,30}/.exec(cell)?.[0].trim() ?? ''));
   return [...new Set(marks)].filter((mark) => mark !== undefined);
 }
 

@@ -31,6 +31,7 @@ interface LabourEditorProps {
 
 export function LabourEditor({ unitType, coverage, candidates }: LabourEditorProps): ReactElement {
   const links = usePrices((state) => state.links);
+  const listId = usePrices((state) => state.summary?.id);
   const currency = useCompany((state) => state.company.currency);
   const isReadOnly = useIsReadOnly();
   const getPricing = useItemPricing();
@@ -40,7 +41,7 @@ export function LabourEditor({ unitType, coverage, candidates }: LabourEditorPro
     [links, candidates],
   );
   const { form, clearDraft } = useDraftForm({
-    draftKey: 'labour',
+    draftKey: `labour/${listId}`,
     schema: labourSchema,
     defaultValues: getLabourFormValues(links, rateOptions),
   });
