@@ -18,6 +18,8 @@ interface MarkDraft {
   canUndo: boolean;
   canRedo: boolean;
   changeMarks: (marks: Mark[]) => void;
+  /** Sets what a restart restores, and changes neither `marks` nor the history. */
+  storeDraft: (marks: Mark[]) => void;
   undo: () => void;
   redo: () => void;
   clearDraft: () => void;
@@ -33,10 +35,14 @@ export function useMarkDraft(draftKey: string, savedMarks: Mark[]): MarkDraft {
       : createHistory(savedMarks),
   );
 
+  function storeDraft(marks: Mark[]): void {
+    if (dequal(marks, savedMarks)) drafts.clearDraft(draftKey);
+    else drafts.setDraft(draftKey, marks);
+  }
+
   function applyHistory(next: MarkHistory): void {
     setHistory(next);
-    if (dequal(next.marks, savedMarks)) drafts.clearDraft(draftKey);
-    else drafts.setDraft(draftKey, next.marks);
+    storeDraft(next.marks);
   }
 
   return {
@@ -45,6 +51,7 @@ export function useMarkDraft(draftKey: string, savedMarks: Mark[]): MarkDraft {
     canUndo: history.past.length > 0,
     canRedo: history.future.length > 0,
     changeMarks: (marks) => applyHistory(recordMarks(history, marks)),
+    storeDraft,
     undo: () => applyHistory(undoChange(history)),
     redo: () => applyHistory(redoChange(history)),
     clearDraft: () => drafts.clearDraft(draftKey),

@@ -11,14 +11,21 @@ const suggestions = ['Indoor unit', 'Outdoor unit', 'Pipe route', 'Drill here', 
 
 interface LabelSheetProps {
   initialText: string;
+  onChange: (text: string) => void;
   /** Also called when the sheet is closed, so that typed text is never dropped. */
   onSubmit: (text: string) => void;
 }
 
-export function LabelSheet({ initialText, onSubmit }: LabelSheetProps): ReactElement {
+export function LabelSheet({ initialText, onChange, onSubmit }: LabelSheetProps): ReactElement {
   const [text, setText] = useState(initialText);
   const isNew = initialText === '';
   const handleSubmit = (): void => onSubmit(text);
+
+  function handleChange(typed: string): void {
+    setText(typed);
+    onChange(typed);
+  }
+
   return (
     <Sheet
       title={isNew ? 'Add text' : 'Edit text'}
@@ -32,7 +39,7 @@ export function LabelSheet({ initialText, onSubmit }: LabelSheetProps): ReactEle
         maxLength={MAX_LABEL_LENGTH}
         autoFocus
         returnKeyType="done"
-        onChangeText={setText}
+        onChangeText={handleChange}
         onSubmitEditing={handleSubmit}
       />
       {isNew && text === '' && (

@@ -102,6 +102,18 @@ describe('annotator', () => {
     expect(countMarks('stroke')).toBe(1);
   });
 
+  it('restores a half-typed label after the app is killed', async () => {
+    const app = await openAnnotator();
+    await chooseTool(app, 'Text');
+    await drawOnCanvas([200, 100]);
+    fireEvent.changeText(screen.getByLabelText('Wording'), 'Unit h');
+    await app.restart();
+    await app.openPhotosTab();
+    await app.pressButton('Whole site photo 1');
+    await app.pressButton('Mark up');
+    expect(countMarks('text')).toBe(1);
+  });
+
   it('stays open with its marks when the save fails', async () => {
     const { services, pressButton } = await openAnnotator();
     await drawStroke();

@@ -77,10 +77,16 @@ export function MarkEditor(props: MarkEditorProps): ReactElement {
     if (navigation.isFocused()) onDone();
   }
 
+  function rewordLabel(label: TextMark, text: string): Mark[] {
+    return text.trim() === label.text
+      ? draft.marks
+      : setLabelText({ ...canvas, marks: draft.marks }, label, text);
+  }
+
   function handleLabelSubmit(label: TextMark, text: string): void {
     setEditedLabel(null);
-    if (text.trim() !== label.text)
-      draft.changeMarks(setLabelText({ ...canvas, marks: draft.marks }, label, text));
+    const marks = rewordLabel(label, text);
+    if (marks !== draft.marks) draft.changeMarks(marks);
   }
 
   return (
@@ -134,6 +140,7 @@ export function MarkEditor(props: MarkEditorProps): ReactElement {
       {editedLabel && (
         <LabelSheet
           initialText={editedLabel.text}
+          onChange={(text) => draft.storeDraft(rewordLabel(editedLabel, text))}
           onSubmit={(text) => handleLabelSubmit(editedLabel, text)}
         />
       )}
