@@ -34,7 +34,7 @@ export function DialogHost({ children }: { children: ReactNode }): ReactElement 
             <Text variant="header" role="heading">
               {dialog.title}
             </Text>
-            <ScrollView style={styles.message}>
+            <ScrollView tabIndex={0} style={styles.message}>
               <Text color="secondaryText">{dialog.message}</Text>
             </ScrollView>
             <ButtonRow>

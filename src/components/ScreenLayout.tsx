@@ -41,6 +41,8 @@ export function ScreenLayout({
           <KeyboardAwareScrollView
             bottomOffset={(footer ? footerHeight : 0) + theme.spacing.xl}
             keyboardShouldPersistTaps="handled"
+            // A hardware keyboard must be able to scroll content that holds no control.
+            tabIndex={0}
             contentContainerStyle={[
               styles.column,
               styles.content,

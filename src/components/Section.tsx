@@ -33,7 +33,7 @@ export function Section({ title, value, spacing = 'rows', children }: SectionPro
 
 const styles = StyleSheet.create({
   section: { gap: theme.spacing.sm, marginTop: theme.spacing.xs },
-  fields: { gap: theme.spacing.md, marginTop: theme.spacing.md },
+  fields: { gap: theme.spacing.md, marginTop: theme.spacing.sm },
   heading: { flexDirection: 'row', alignItems: 'center', gap: theme.spacing.sm },
   title: { flex: 1 },
 });

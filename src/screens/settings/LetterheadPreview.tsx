@@ -14,7 +14,7 @@ export function LetterheadPreview({ company }: { company: CompanyProfile }): Rea
   const { files } = useServices();
   const { fill, textOnFill, accentText, tint } = createPalette(company.primaryColor);
   const { logoPath, name, address, phone, email } = company;
-  const contactLines = [address.replace(/,?\s*\n/g, ', '), phone, email].filter(Boolean);
+  const contactLines = [address, phone, email].filter(Boolean);
 
   return (
     <Card style={styles.sheet}>
@@ -40,7 +40,7 @@ export function LetterheadPreview({ company }: { company: CompanyProfile }): Rea
               {name}
             </Text>
           )}
-          <Text variant="caption" align="right" numberOfLines={5} style={styles.contact}>
+          <Text variant="caption" align="right" numberOfLines={6} style={styles.contact}>
             {contactLines.join('\n') || 'Your address\nand phone number'}
           </Text>
         </View>

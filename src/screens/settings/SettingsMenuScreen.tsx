@@ -28,7 +28,7 @@ export function SettingsMenuScreen({ navigation }: ScreenProps<'Settings'>): Rea
           <ListRow
             icon="business"
             title="Company"
-            detail={`${company.name || 'No name yet'} · ${tax}, ${deposit}`}
+            detail={`${company.name || 'No name yet'}\n${tax}, ${deposit}`}
             onPress={() => navigation.navigate('CompanySettings')}
           />
           <PriceListRow />
