@@ -25,18 +25,15 @@ export const scenes: Scene[] = [
       await photos.getButton(/Take a photo/).click();
       await capture('camera-denied');
 
-      await app.configure({ delayMs: 1000 });
-      await app.chooseFiles(photos.getButton(/Choose from library/), [
-        roomPhotoPath,
-        outsideWallPhotoPath,
-        __filename,
-      ]);
-      await page.getByText('Adding photo 2 of 3').waitFor();
+      await app.configure({ delayMs: 3000 });
+      await app.chooseFiles(photos.getButton(/Choose from library/), [roomPhotoPath, outsideWallPhotoPath]);
+      await page.getByText(/^Adding photo/).waitFor();
+      await app.configure({ isDiskFull: true });
       await capture('adding');
-      await app.configure({ delayMs: 0 });
-      await page.getByText('1 photo not added').waitFor();
+      await page.getByText(/not added$/).waitFor();
       await capture('add-failed');
-      await photos.getButton('Discard').click();
+      await app.configure({ delayMs: 0, isDiskFull: false });
+      await photos.getButton('Try again').click();
       await photos.getButton('Close').click();
 
       await photos.getButton('Whole site photo 2').click();
@@ -49,7 +46,7 @@ export const scenes: Scene[] = [
   {
     name: 'marking up',
     async run(context) {
-      const { app, capture } = context;
+      const { app, page, capture } = context;
       await app.open({ demoData: 'visits' });
       const photos = await openPhotos(context, 'Priya Raman');
       await capture('tab');
@@ -57,6 +54,8 @@ export const scenes: Scene[] = [
       await capture('viewer');
       await photos.getButton('View full screen').click();
       await capture('full-screen');
+      await page.getByRole('img', { name: /^Rear wall/ }).dblclick();
+      await capture('zoomed');
       await photos.getButton('Close').click();
 
       await photos.getButton('Edit marks').click();

@@ -2,7 +2,7 @@ import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path, Text } from 'react-native-svg';
 
-import { getMarkShapes } from '../../domain/media/markShapes';
+import { getMarkShapes, type MarkShapes } from '../../domain/media/markShapes';
 import type { Shape } from '../../domain/media/shapes';
 import { getGridShapes } from '../../domain/media/sketch';
 import type { CanvasSize, Mark, MarkedCanvas } from '../../domain/media/types';
@@ -34,16 +34,25 @@ function ShapeLayer({ width, height, children }: CanvasSize & { children: ReactN
   );
 }
 
-const MarkShapes = memo(function MarkShapes({ mark, ...size }: CanvasSize & { mark: Mark }) {
-  return <G testID={`mark-${mark.kind}`}>{getMarkShapes(mark, size).map(renderShape)}</G>;
+const MarkPart = memo(function MarkPart({
+  mark,
+  part,
+  ...size
+}: CanvasSize & { mark: Mark; part: keyof MarkShapes }) {
+  return (
+    <G testID={part === 'foreground' ? `mark-${mark.kind}` : undefined}>
+      {getMarkShapes(mark, size)[part].map(renderShape)}
+    </G>
+  );
 });
 
 export const MarkLayer = memo(function MarkLayer({ marks, width, height }: MarkedCanvas) {
+  const renderParts = (part: keyof MarkShapes): ReactElement[] =>
+    marks.map((mark) => <MarkPart key={mark.id} mark={mark} part={part} width={width} height={height} />);
   return (
     <ShapeLayer width={width} height={height}>
-      {marks.map((mark) => (
-        <MarkShapes key={mark.id} mark={mark} width={width} height={height} />
-      ))}
+      {renderParts('background')}
+      {renderParts('foreground')}
     </ShapeLayer>
   );
 });

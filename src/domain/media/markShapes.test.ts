@@ -1,4 +1,4 @@
-import { getCanvasShapes, getMarkShapes } from './markShapes';
+import { getCanvasShapes } from './markShapes';
 import { markColors } from './markStyle';
 import { serializeShapes } from './svg';
 import { layOutText } from './textLayout';
@@ -13,18 +13,25 @@ it.each([
   ['yellow', 'navy'],
   ['white', 'navy'],
 ] as const)('draws a %s mark over a %s halo', (color, haloColor) => {
-  const shapes = getMarkShapes({ ...arrow, color: markColors[color] }, size);
+  const shapes = getCanvasShapes({ ...size, marks: [{ ...arrow, color: markColors[color] }] });
   expect(shapes.map((shape) => shape.stroke)).toEqual([markColors[haloColor], markColors[color]]);
 });
 
+it('puts every halo beneath every line', () => {
+  const shapes = getCanvasShapes({ ...size, marks: [arrow, { ...arrow, id: 'second' }] });
+  const { red, white } = markColors;
+  expect(shapes.map((shape) => shape.stroke)).toEqual([white, white, red, red]);
+});
+
 it('scales line widths with the image', () => {
-  const [large] = getMarkShapes(arrow, size);
-  const [small] = getMarkShapes(arrow, { width: 1000, height: 750 });
+  const [large] = getCanvasShapes({ ...size, marks: [arrow] });
+  const [small] = getCanvasShapes({ width: 1000, height: 750, marks: [arrow] });
   expect(large?.strokeWidth).toBe(2 * (small?.strokeWidth ?? 0));
 });
 
 it('draws a stroke of one point as a dot', () => {
-  const [shape] = getMarkShapes({ id: 'dot', color: markColors.red, kind: 'stroke', points: [[5, 7]] }, size);
+  const dot: Mark = { id: 'dot', color: markColors.red, kind: 'stroke', points: [[5, 7]] };
+  const [shape] = getCanvasShapes({ ...size, marks: [dot] });
   expect(shape).toMatchObject({ d: 'M5 7L5 7' });
 });
 

@@ -36,14 +36,20 @@ function buildArrowPath(start: Point, end: Point, headLength: number): string {
   return buildPolylinePath([start, end]) + buildPolylinePath(head);
 }
 
-/** The shapes of one mark in canvas coordinates, halo first. */
-export function getMarkShapes(mark: Mark, size: CanvasSize): Shape[] {
+export interface MarkShapes {
+  /** A line's halo. It lies beneath every mark, so that it does not cut the lines that it crosses. */
+  background: Shape[];
+  foreground: Shape[];
+}
+
+/** The shapes of one mark in canvas coordinates. */
+export function getMarkShapes(mark: Mark, size: CanvasSize): MarkShapes {
   const metrics = getMarkMetrics(size);
   const haloColor = getHaloColor(mark.color);
-  const createLineShapes = (d: string): Shape[] => [
-    createPathShape(d, { stroke: haloColor, strokeWidth: metrics.haloWidth }),
-    createPathShape(d, { stroke: mark.color, strokeWidth: metrics.strokeWidth }),
-  ];
+  const createLineShapes = (d: string): MarkShapes => ({
+    background: [createPathShape(d, { stroke: haloColor, strokeWidth: metrics.haloWidth })],
+    foreground: [createPathShape(d, { stroke: mark.color, strokeWidth: metrics.strokeWidth })],
+  });
 
   switch (mark.kind) {
     case 'stroke':
@@ -56,15 +62,16 @@ export function getMarkShapes(mark: Mark, size: CanvasSize): Shape[] {
       return createLineShapes(buildArrowPath(mark.start, mark.end, metrics.arrowHeadLength));
     case 'symbol': {
       const { outline, detail } = buildSymbolPaths(mark.symbol, mark.position, metrics.symbolScale);
-      return [
+      const foreground = [
         createPathShape(outline, { fill: haloColor, stroke: haloColor, strokeWidth: metrics.haloWidth }),
         createPathShape(outline + detail, { stroke: mark.color, strokeWidth: metrics.strokeWidth * 0.7 }),
       ];
+      return { background: [], foreground };
     }
     case 'text': {
       const { lines, fontSize, lineHeight } = layOutText(mark.text, size);
       const [x, y] = mark.position;
-      return lines.flatMap((line, index) =>
+      const foreground = lines.flatMap((line, index) =>
         createTextShapes(line, [x, y + (index - (lines.length - 1) / 2) * lineHeight], {
           fontSize,
           fontWeight: '700',
@@ -73,11 +80,16 @@ export function getMarkShapes(mark: Mark, size: CanvasSize): Shape[] {
           haloColor,
         }),
       );
+      return { background: [], foreground };
     }
   }
 }
 
 /** The shapes of every mark, for a `viewBox` of `0 0 width height`. */
 export function getCanvasShapes(canvas: MarkedCanvas): Shape[] {
-  return canvas.marks.flatMap((mark) => getMarkShapes(mark, canvas));
+  const shapes = canvas.marks.map((mark) => getMarkShapes(mark, canvas));
+  return [
+    ...shapes.flatMap(({ background }) => background),
+    ...shapes.flatMap(({ foreground }) => foreground),
+  ];
 }

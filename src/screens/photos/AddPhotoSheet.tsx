@@ -58,9 +58,7 @@ export function AddPhotoSheet({ tag, onClose }: AddPhotoSheetProps): ReactElemen
             <ListRow
               icon="photo-camera"
               title="Take a photo"
-              detail={
-                status === 'granted' ? 'Opens the camera' : 'Your phone will ask you to allow the camera'
-              }
+              detail={status === 'granted' ? 'Opens the camera' : 'Asks you to allow the camera'}
               onPress={() => handlePick('camera')}
             />
           )}

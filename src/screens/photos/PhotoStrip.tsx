@@ -31,7 +31,7 @@ export function PhotoStrip({ title = 'Photos', roomId, systemId }: PhotoStripPro
   if (isReadOnly && photos.length === 0) return null;
   return (
     <Section title={title}>
-      <TileGrid>
+      <TileGrid columnCount={3}>
         {photos.map((photo, index) => (
           <PhotoTile key={photo.id} photo={photo} name={`Photo ${index + 1}`} />
         ))}

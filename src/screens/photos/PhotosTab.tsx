@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -7,6 +8,7 @@ import { ButtonRow } from '../../components/ButtonRow';
 import { MessageView } from '../../components/MessageView';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { Section } from '../../components/Section';
+import { theme } from '../../constants/theme';
 import { formatCount } from '../../domain/format';
 import { groupPhotos, wholeSiteTag } from '../../domain/media/photos';
 import { useIsReadOnly } from '../../store/context';
@@ -22,6 +24,7 @@ export function PhotosTab(): ReactElement {
   const isReadOnly = useIsReadOnly();
   const hasSketchDraft = useHasMarkDraft(undefined, noMarks);
   const [isAdding, setIsAdding] = useState(false);
+  const columnCount = useWindowDimensions().width >= theme.sizes.maxContentWidth ? 3 : 2;
   const isEmpty = visit.photos.length === 0 && visit.drawings.length === 0;
 
   const handleSketch = (): void => navigation.navigate('Sketch', { visitId: visit.id });
@@ -55,7 +58,7 @@ export function PhotosTab(): ReactElement {
       )}
       {groupPhotos(visit).map(({ key, label, photos }) => (
         <Section key={key} title={label} value={formatCount(photos.length, 'photo')}>
-          <TileGrid>
+          <TileGrid columnCount={columnCount}>
             {photos.map((photo, index) => (
               <PhotoTile key={photo.id} photo={photo} name={`${label} photo ${index + 1}`} />
             ))}
@@ -64,7 +67,7 @@ export function PhotosTab(): ReactElement {
       ))}
       {visit.drawings.length > 0 && (
         <Section title="Drawings">
-          <TileGrid>
+          <TileGrid columnCount={columnCount}>
             {visit.drawings.map((drawing) => (
               <DrawingTile key={drawing.id} drawing={drawing} />
             ))}

@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
     borderRadius: theme.radii.card,
     borderWidth: 1,
     borderColor: theme.colors.border,
-    backgroundColor: theme.colors.navy,
+    backgroundColor: theme.colors.tint,
   },
   pressed: { opacity: theme.opacity.pressed },
   badge: {

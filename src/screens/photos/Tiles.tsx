@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactElement, type ReactNode } from 'react';
+import { Children, memo, type ReactElement, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '../../components/Icon';
@@ -11,9 +11,19 @@ import { DrawingPicture, PhotoPicture } from './Pictures';
 
 const GAP = theme.spacing.sm;
 
-/** Three square tiles to a row. */
-export function TileGrid({ children }: { children: ReactNode }): ReactElement {
-  return <View style={styles.grid}>{children}</View>;
+export function TileGrid({
+  columnCount,
+  children,
+}: {
+  columnCount: number;
+  children: ReactNode;
+}): ReactElement {
+  const cellStyle = [styles.cell, { width: `${Math.floor(10_000 / columnCount) / 100}%` as const }];
+  return (
+    <View style={styles.grid}>
+      {Children.map(children, (tile) => tile && <View style={cellStyle}>{tile}</View>)}
+    </View>
+  );
 }
 
 interface TileProps {
@@ -32,7 +42,7 @@ function Tile({ accessibilityLabel, caption, isOutlined, onPress, children }: Ti
       onPress={() => onPress()}
       style={({ pressed }) => [styles.tile, pressed && styles.pressed]}
     >
-      <View style={[styles.square, isOutlined && styles.outlined]}>{children}</View>
+      <View style={[styles.frame, isOutlined && styles.outlined]}>{children}</View>
       {caption ? (
         <Text variant="caption" color="text" numberOfLines={2}>
           {caption}
@@ -67,7 +77,9 @@ export const DrawingTile = memo(function DrawingTile({ drawing }: { drawing: Dra
       caption={drawing.title}
       onPress={() => navigation.navigate('DrawingViewer', { visitId, drawingId: drawing.id })}
     >
-      <DrawingPicture drawing={drawing} />
+      <View style={[styles.sheet, { aspectRatio: drawing.width / drawing.height }]}>
+        <DrawingPicture drawing={drawing} />
+      </View>
     </Tile>
   );
 });
@@ -84,7 +96,7 @@ export function ActionTile({
   return (
     <Tile accessibilityLabel={label} isOutlined onPress={onPress}>
       <Icon name={icon} size={26} />
-      <Text variant="small" color="navy" align="center">
+      <Text variant="small" color="navy" align="center" maxFontSizeMultiplier={1.4}>
         {label}
       </Text>
     </Tile>
@@ -93,20 +105,21 @@ export function ActionTile({
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -GAP / 2 },
-  tile: { width: '33.33%', padding: GAP / 2, gap: theme.spacing.xs },
+  cell: { padding: GAP / 2 },
+  tile: { gap: theme.spacing.xs },
   pressed: { opacity: theme.opacity.pressed },
-  square: {
-    aspectRatio: 1,
+  frame: {
+    aspectRatio: 4 / 3,
+    alignItems: 'center',
+    justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: theme.radii.card,
     borderWidth: 1,
     borderColor: theme.colors.border,
     backgroundColor: theme.colors.tint,
   },
+  sheet: { height: '100%' },
   outlined: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: theme.spacing.xs,
     borderWidth: 1.5,
     borderStyle: 'dashed',
     borderColor: theme.colors.inputBorder,
