@@ -19,10 +19,13 @@ export function createStyleSheet(
 html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: 100%; }
 body {
   color: ${ink}; background: ${paper}; overflow-wrap: anywhere;
+  /* The page area clips a glyph that touches its edge. */
+  padding: 0 2px;
   font: 11.5px/1.4 -apple-system, Roboto, 'Helvetica Neue', Arial, sans-serif;
 }
 @media screen {
-  body { padding: 48px; }
+  html { background: ${rule}; padding: 14px; }
+  body { min-height: 1080px; padding: 40px; box-shadow: 0 2px 8px rgba(22, 32, 46, 0.18); }
   .new-page { margin-top: 56px; }
 }
 bdi { white-space: pre-wrap; }
@@ -89,8 +92,8 @@ h2 + .settlement { margin-top: 0; }
 .acceptance svg { width: 38%; height: 84px; border-bottom: 1px solid ${ink}; }
 
 .map { align-items: center; }
-.map img { width: 64%; border: 1px solid ${rule}; border-radius: 6px; }
-.map > div { width: 33%; }
+.map img { width: 60%; border: 1px solid ${rule}; border-radius: 6px; }
+.map > div { width: 37%; }
 .map p + p { margin-top: 6px; }
 .diagram { width: 74%; margin: 12px auto; }
 .diagram svg { display: block; width: 100%; break-inside: avoid; }

@@ -39,5 +39,5 @@ export function renderMaterialSchedule(visit: Visit): HtmlValue {
   const note = html`<p class="small caption">
     Capacities and pipe sizes are those of the survey. The quotation lists those of the chosen equipment.
   </p>`;
-  return table && renderSection('Material schedule', [table, note]);
+  return table && html`<div class="new-page">${renderSection('Material schedule', [table, note])}</div>`;
 }

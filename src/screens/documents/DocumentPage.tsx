@@ -37,23 +37,10 @@ export function DocumentPage({ document }: { document: StoredDocument }): ReactE
     );
   }
   return (
-    <View style={styles.sheet}>
-      <views.HtmlPreview
-        html={page.html}
-        accessibilityLabel={`${documentKindLabels[document.kind]} preview`}
-      />
-    </View>
+    <views.HtmlPreview html={page.html} accessibilityLabel={`${documentKindLabels[document.kind]} preview`} />
   );
 }
 
 const styles = StyleSheet.create({
   message: { flex: 1, padding: theme.spacing.lg },
-  sheet: {
-    flex: 1,
-    overflow: 'hidden',
-    backgroundColor: theme.colors.card,
-    borderColor: theme.colors.border,
-    borderRadius: theme.radii.inner,
-    borderWidth: 1,
-  },
 });

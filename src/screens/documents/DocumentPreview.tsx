@@ -19,6 +19,20 @@ import { ShareDeliverySheet } from './ShareDeliverySheet';
 import { TaskStatus } from './TaskStatus';
 import { useDelivery } from './useDelivery';
 
+const statusNotices = {
+  stale: {
+    tone: 'amber',
+    title: 'Out of date',
+    message: 'The visit, your settings or the date changed after this PDF was made.',
+  },
+  superseded: {
+    tone: 'neutral',
+    icon: 'history',
+    title: 'Earlier version',
+    message: 'This is kept as the customer saw it.',
+  },
+} as const;
+
 interface DocumentPreviewProps {
   document: StoredDocument;
   source: DocumentSource;
@@ -83,29 +97,17 @@ export function DocumentPreview({ document, source, onReplace }: DocumentPreview
         </>
       }
     >
-      <View style={styles.body}>
-        {status === 'stale' && (
-          <Banner
-            tone="amber"
-            title="Out of date"
-            message="The visit, your settings or the date changed after this PDF was made."
-          />
-        )}
-        {status === 'superseded' && (
-          <Banner
-            tone="neutral"
-            icon="history"
-            title="Earlier version"
-            message="This is kept as the customer saw it."
-          />
-        )}
-        <DocumentPage key={document.htmlPath} document={document} />
-      </View>
+      {status !== 'current' && (
+        <View style={styles.notice}>
+          <Banner {...statusNotices[status]} />
+        </View>
+      )}
+      <DocumentPage key={document.htmlPath} document={document} />
       {pendingDelivery && <ShareDeliverySheet delivery={pendingDelivery} onClose={closeShareSheet} />}
     </ScreenLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  body: { flex: 1, gap: theme.spacing.sm, padding: theme.spacing.sm },
+  notice: { padding: theme.spacing.sm },
 });
