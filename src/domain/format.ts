@@ -19,6 +19,8 @@ const currencyPrefixes: Record<string, string> = {
 
 /** Writes an integer count of 10^-`decimalCount`, dropping trailing zeros after `minDecimalCount`. */
 export function formatDecimal(value: number, decimalCount: number, minDecimalCount = 0): string {
+  const scale = 10 ** decimalCount;
+  if (minDecimalCount === 0 && value % scale === 0) return String(value / scale);
   const digits = String(Math.abs(value)).padStart(decimalCount + 1, '0');
   const pointIndex = digits.length - decimalCount;
   const fraction = digits.slice(pointIndex).replace(/0+$/, '').padEnd(minDecimalCount, '0');
