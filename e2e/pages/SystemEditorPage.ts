@@ -41,7 +41,7 @@ export class SystemEditorPage extends FormScope {
       if (type !== 'ducted') await this.choose(indoorUnitShortLabels[unit.unitType]);
       await this.enterMeasurements(unit);
     }
-    if (isRepeated) await this.press('Apply to all units');
+    if (isRepeated) await this.press('Apply to all');
   }
 
   private async enterMeasurements(unit: IndoorUnit): Promise<void> {

@@ -21,7 +21,7 @@ import { SuggestedTextField } from './fields/SuggestedTextField';
 import { TabNextStepButton } from './NextStepButton';
 import { useSystemIds } from './useSystemIds';
 
-const supplySuggestions = ['Consumer unit', 'Fused spur', 'Distribution board'];
+const supplySuggestions = ['Consumer unit', 'Sub-board', 'Spur'];
 
 function ElectricsForm({ systemId, electrics }: { systemId: string; electrics: Electrics }): ReactElement {
   const visitId = useVisitId();

@@ -1,11 +1,14 @@
 import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
 import { MessageView } from '../../components/MessageView';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
+import { theme } from '../../constants/theme';
 import { groupBy } from '../../domain/collections';
 import { noteKindLabels } from '../../domain/labels';
 import { type Note, noteKinds } from '../../domain/survey/types';
@@ -25,8 +28,9 @@ function NoteList({ onEdit }: { onEdit: ((note: Note) => void) | undefined }): R
         .map((kind) => (
           <Section key={kind} title={noteKindLabels[kind]}>
             {notesByKind.get(kind)?.map((note) => (
-              <Card key={note.id} onPress={onEdit && (() => onEdit(note))}>
-                <Text>{note.text}</Text>
+              <Card key={note.id} onPress={onEdit && (() => onEdit(note))} style={styles.note}>
+                <Text style={styles.noteText}>{note.text}</Text>
+                {onEdit && <Icon name="edit" size={20} color={theme.colors.secondaryText} />}
               </Card>
             ))}
           </Section>
@@ -75,3 +79,5 @@ export function NotesTab(): ReactElement {
     </ScreenLayout>
   );
 }
+
+const styles = StyleSheet.create({ note: { flexDirection: 'row' }, noteText: { flex: 1 } });

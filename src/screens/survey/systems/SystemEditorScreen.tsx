@@ -9,6 +9,7 @@ import type { ScreenProps } from '../../../navigation/routes';
 import { useIsReadOnly } from '../../../store/context';
 import { useVisit } from '../../../store/useVisit';
 import { PhotoStrip } from '../../photos/PhotoStrip';
+import { SystemChecksCard } from '../../quote/SystemChecksCard';
 import { EditorNextStepButton } from '../NextStepButton';
 import { EditedSystemContext, useEditedSystemValue, useSystem, useSystemEditor } from './editedSystem';
 import { OutdoorUnitForm } from './OutdoorUnitForm';
@@ -62,6 +63,7 @@ function SystemEditor({ initialUnitId }: { initialUnitId: string | undefined }):
       {type === 'multi' && <TrunkSection isVrf={false} />}
       {isStored && <PhotoStrip title="Outdoor position photos" systemId={systemId} />}
       <PipeworkSection />
+      <SystemChecksCard systemId={systemId} />
     </ScreenLayout>
   );
 }

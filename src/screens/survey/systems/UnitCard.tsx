@@ -46,7 +46,7 @@ export function UnitCard({
 
   const name = getUnitName(unit, rooms);
   return (
-    <View>
+    <View role="group" aria-label={`Unit ${unitNumber}`}>
       <View style={styles.header}>
         <Pressable
           role="button"

@@ -39,12 +39,8 @@ export function UnitCopyButtons({ unit }: { unit: IndoorUnit }): ReactElement | 
 
   return (
     <ChipRow label="Copy measurements">
-      {isPreviousMeasured && (
-        <Chip role="button" icon="south" label="Same as previous" onPress={handleCopyPrevious} />
-      )}
-      {canCopyToOthers && (
-        <Chip role="button" icon="content-copy" label="Apply to all units" onPress={handleCopyToOthers} />
-      )}
+      {isPreviousMeasured && <Chip role="button" label="Same as previous" onPress={handleCopyPrevious} />}
+      {canCopyToOthers && <Chip role="button" label="Apply to all" onPress={handleCopyToOthers} />}
     </ChipRow>
   );
 }
