@@ -60,7 +60,8 @@ export const scenes: Scene[] = [
       await capture('delete');
       await page.getByRole('button', { name: 'Cancel' }).click();
       await visit.chooseMenuItem('Duplicate visit');
-      await capture('editor-duplicate');
+      await page.getByRole('button', { name: 'Visit date' }).click();
+      await capture('editor-duplicate', { isFullHeight: true });
     },
   },
   {

@@ -28,10 +28,10 @@ export function SegmentedControl<Value extends string>({
             style={({ pressed }) => [
               styles.segment,
               pressed && styles.pressed,
-              isSelected && styles.selected,
               isDisabled && !isSelected && styles.disabled,
             ]}
           >
+            {isSelected && <View style={styles.selection} />}
             <Text variant="label" align="center" color={isSelected ? 'onDark' : 'text'}>
               {option.label}
             </Text>
@@ -52,12 +52,19 @@ const styles = StyleSheet.create({
     backgroundColor: theme.colors.card,
   },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: theme.sizes.touchTarget,
     minHeight: theme.sizes.touchTarget,
     justifyContent: 'center',
-    paddingHorizontal: theme.spacing.xs,
+    paddingHorizontal: theme.spacing.sm,
   },
-  selected: { backgroundColor: theme.colors.navy },
+  selection: {
+    position: 'absolute',
+    inset: 3,
+    borderRadius: theme.radii.inner,
+    backgroundColor: theme.colors.navy,
+  },
   pressed: { backgroundColor: theme.colors.pressed },
   disabled: { opacity: theme.opacity.disabled },
 });

@@ -56,7 +56,12 @@ export function SummaryCard({
             <Fragment key={statistic.label}>
               {index > 0 && !isStacked && <View style={styles.separator} />}
               <View accessible style={isStacked ? styles.stackedStatistic : styles.statistic}>
-                <Text variant="value" color="onDark" align="center">
+                <Text
+                  variant="value"
+                  color="onDark"
+                  align={isStacked ? 'right' : 'center'}
+                  style={isStacked && styles.stackedValue}
+                >
                   {statistic.value}
                 </Text>
                 <Text variant="caption" color="secondaryOnDark" align="center">
@@ -85,6 +90,7 @@ const styles = StyleSheet.create({
   stack: { gap: theme.spacing.xs },
   divided: { paddingTop: theme.spacing.md, borderTopWidth: 1, borderTopColor: theme.colors.dividerOnDark },
   statistic: { flexGrow: 1, flexShrink: 1, gap: 2 },
-  stackedStatistic: { flexDirection: 'row-reverse', alignItems: 'center', justifyContent: 'space-between' },
+  stackedStatistic: { flexDirection: 'row-reverse', alignItems: 'center', gap: theme.spacing.md },
+  stackedValue: { flex: 1 },
   separator: { width: 1, marginHorizontal: theme.spacing.xs, backgroundColor: theme.colors.dividerOnDark },
 });

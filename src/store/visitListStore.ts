@@ -31,10 +31,7 @@ export interface VisitListState extends VisitListData {
 export type VisitListStore = StoreApi<VisitListState>;
 
 /** Reads nothing until Home calls `reloadVisits`. */
-export function createVisitListStore({
-  services,
-  database,
-}: Pick<CoreDependencies, 'services' | 'database'>): VisitListStore {
+export function createVisitListStore({ services, database }: CoreDependencies): VisitListStore {
   // Loads run one at a time, so each one starts from the result of the one before.
   const mutex = new Mutex();
 

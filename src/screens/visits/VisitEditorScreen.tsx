@@ -49,10 +49,9 @@ function ExistingVisitEditor(): ReactElement {
   const { visits } = useStores();
   const visit = useVisit((current) => current);
 
-  async function handleSave(details: VisitDetails): Promise<string> {
-    // A failed write keeps the edit in memory, and the app's banner offers the retry.
-    await visits.getState().editVisit(visit.id, (current) => ({ ...current, ...details }));
-    return visit.id;
+  async function handleSave(details: VisitDetails): Promise<string | null> {
+    const isSaved = await visits.getState().editVisit(visit.id, (current) => ({ ...current, ...details }));
+    return isSaved ? visit.id : null;
   }
 
   return (

@@ -24,8 +24,8 @@ interface VisitFormProps {
   submitLabel: string;
   draftKey: string;
   defaultValues: VisitDetails;
-  /** Resolves to the visit's ID. */
-  onSave: (details: VisitDetails) => Promise<string>;
+  /** Resolves to the visit's ID, or to `null` after a failed write that the app's banner reports. */
+  onSave: (details: VisitDetails) => Promise<string | null>;
   /** Leaves the screen. */
   onSaved: (visitId: string) => void;
   /** Shown above the fields. */
@@ -68,6 +68,7 @@ export function VisitForm({
   async function saveDetails(details: VisitDetails): Promise<void> {
     if (isSavedRef.current) return;
     const visitId = await onSave(details);
+    if (visitId === null) return;
     isSavedRef.current = true;
     clearDraft();
     onSaved(visitId);

@@ -51,6 +51,16 @@ test('an edit reaches the header and survives a restart', async () => {
   expect(await screen.findByText('Priya Shah')).toBeOnTheScreen();
 });
 
+test('an edit that fails to save stays in its form', async () => {
+  const { user, services } = await openVisit();
+  chooseMenuItem('Edit visit');
+  fireEvent.changeText(await screen.findByLabelText('Customer name'), 'Priya Shah');
+  services.configure({ isDiskFull: true });
+  await user.press(screen.getByText('Save'));
+  await screen.findByText('Your changes are not saved yet');
+  expect(screen.getByLabelText('Customer name')).toHaveDisplayValue('Priya Shah');
+});
+
 test('a duplicate has the survey under the new customer, and leads back to Home', async () => {
   const { user } = await openVisit({ example: 'multi-split' });
   chooseMenuItem('Duplicate visit');

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { VisitSeed } from '../../../dev/demo/seeder';
+import { createTestServices } from '../../../dev/testing/createTestServices';
 import { renderApp } from '../../../dev/testing/renderApp';
 
 const multiSplit: VisitSeed = { example: 'multi-split', brands: ['Norvane', 'Kaldera'] };
@@ -19,6 +20,26 @@ test('acceptance check 1: a fresh install shows no visits and 30 trial days', as
   await renderApp();
   expect(await screen.findByText('No visits yet')).toBeOnTheScreen();
   expect(screen.getByText('Trial: 30 days left')).toBeOnTheScreen();
+});
+
+test('a failed load names its cause and can be retried', async () => {
+  const services = createTestServices();
+  let isListUnreadable = true;
+  services.openDatabase = async () => {
+    const connection = await services.database.open();
+    return {
+      ...connection,
+      query: (sql, parameters) =>
+        isListUnreadable && sql.includes('visit_summaries')
+          ? Promise.reject(new Error('disk I/O error'))
+          : connection.query(sql, parameters),
+    };
+  };
+  const { user } = await renderApp({ services });
+  await screen.findByText('The phone reported: disk I/O error');
+  isListUnreadable = false;
+  await user.press(screen.getByText('Try again'));
+  expect(await screen.findByText('No visits yet')).toBeOnTheScreen();
 });
 
 describe('set-up steps', () => {
