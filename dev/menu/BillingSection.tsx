@@ -20,7 +20,7 @@ export function BillingSection({ billing }: { billing: FakeBilling }): ReactElem
   }
 
   return (
-    <Section title="App store">
+    <Section title="App store" spacing="fields">
       <Text variant="caption">The app asks the store when it starts and when the paywall opens.</Text>
       <SettingChips
         label="Account"

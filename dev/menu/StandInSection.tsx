@@ -8,7 +8,7 @@ import { Section } from '../../src/components/Section';
 import { SwitchRow } from '../../src/components/SwitchRow';
 import { formatCount } from '../../src/domain/format';
 import type { DevControls } from '../controls';
-import type { SettingsStore } from '../standIns/settings';
+import { appFaults, type SettingsStore } from '../standIns/settings';
 import { SettingChips } from './SettingChips';
 
 const SLOW_DELAY_MS = 1000;
@@ -30,7 +30,7 @@ export function StandInSection({ settings, controls }: StandInSectionProps): Rea
   const state = useStore(settings);
   return (
     <>
-      <Section title="Phone">
+      <Section title="Phone" spacing="fields">
         <SettingChips
           label="Camera permission"
           values={['granted', 'undetermined', 'denied', 'blocked']}
@@ -54,6 +54,12 @@ export function StandInSection({ settings, controls }: StandInSectionProps): Rea
           values={['sent', 'cancelled', 'unknown']}
           value={state.mailOutcome}
           onChange={(mailOutcome) => controls.configure({ mailOutcome })}
+        />
+        <SettingChips
+          label="Fault"
+          values={appFaults}
+          value={state.appFault}
+          onChange={(appFault) => controls.configure({ appFault })}
         />
         <RowGroup>
           {switches.map(({ key, title }) => (

@@ -3,6 +3,9 @@ import type { LocationOutcome } from '../../src/services/device';
 import type { PermissionStatus } from '../../src/services/images';
 import type { MailOutcome } from '../../src/services/output';
 
+/** `database`: every statement rejects. `newer_database`: the schema is from a later release. */
+export const appFaults = ['none', 'database', 'newer_database', 'render'] as const;
+
 /** The conditions that the stand-ins simulate. */
 export interface StandInSettings {
   cameraPermission: PermissionStatus;
@@ -13,6 +16,8 @@ export interface StandInSettings {
   mailOutcome: MailOutcome;
   isMapAvailable: boolean;
   isPrinterFailing: boolean;
+  /** `render` takes effect in the browser preview only. */
+  appFault: (typeof appFaults)[number];
   /** File writes and database writes reject. */
   isDiskFull: boolean;
   /** Delays each database read, print, image encoding and location fix. */
@@ -29,6 +34,7 @@ export const defaultStandInSettings: StandInSettings = {
   mailOutcome: 'sent',
   isMapAvailable: true,
   isPrinterFailing: false,
+  appFault: 'none',
   isDiskFull: false,
   delayMs: 0,
   clockOffsetMs: 0,

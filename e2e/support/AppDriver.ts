@@ -1,14 +1,12 @@
 import { expect, type FileChooser, type Locator, type Page, type Browser } from '@playwright/test';
 
-import { HIDDEN_MENU_STORAGE_KEY, PAUSED_QUERY_PARAMETER } from '../../dev/controls';
+import { HIDDEN_MENU_STORAGE_KEY } from '../../dev/controls';
 import type { DemoDataName } from '../../dev/demo/demoDataNames';
 import type { FakeBillingSettings } from '../../dev/standIns/fakeBilling';
 import type { Outbox, OutboxMail, SharedFile } from '../../dev/standIns/outbox';
 import type { StandInSettings } from '../../dev/standIns/settings';
 import { renderPdf, type RenderedPdf } from './pdf';
-
-/** A dev server builds its first bundle during the first page load. */
-const PAGE_LOAD_TIMEOUT_MS = 170_000;
+import { getDemoStorageState, loadPreview } from './preview';
 
 export interface OpenOptions {
   demoData?: DemoDataName;
@@ -26,9 +24,9 @@ export class AppDriver {
   /** Starts the app. Each test begins with a fresh install. */
   async open({ demoData, settings = {}, billing = {} }: OpenOptions = {}): Promise<void> {
     await this.page.addInitScript((key) => localStorage.setItem(key, 'true'), HIDDEN_MENU_STORAGE_KEY);
-    await this.page.goto(`/?${PAUSED_QUERY_PARAMETER}`, { timeout: PAGE_LOAD_TIMEOUT_MS });
-    await this.waitForControls();
-    if (demoData) await this.page.evaluate((name) => window.devControls.loadDemoData(name), demoData);
+    if (demoData)
+      await this.page.context().setStorageState(await getDemoStorageState(this.browser, demoData));
+    await loadPreview(this.page, { isPaused: true });
     await this.configure(settings);
     await this.configureBilling(billing);
     await this.page.evaluate(() => window.devControls.startApp());
@@ -37,8 +35,7 @@ export class AppDriver {
   /** Kills the app once its pending writes end, and starts it again. Data, settings and the outbox are kept. */
   async restart(): Promise<void> {
     await this.page.evaluate(() => window.devControls.waitForDatabase());
-    await this.page.reload({ timeout: PAGE_LOAD_TIMEOUT_MS });
-    await this.waitForControls();
+    await loadPreview(this.page, { isPaused: false });
   }
 
   /** Returns to a fresh install and starts the app. */
@@ -88,10 +85,6 @@ export class AppDriver {
 
   renderPdf(html: string): Promise<RenderedPdf> {
     return renderPdf(this.browser, html);
-  }
-
-  private async waitForControls(): Promise<void> {
-    await this.page.waitForFunction(() => 'devControls' in window);
   }
 
   private async waitForOutboxItem<Item>(selectItem: (outbox: Outbox) => Item | undefined): Promise<Item> {
