@@ -27,6 +27,7 @@ export const scenes: Scene[] = [
       await capture('materials-override');
       await quote.press('Done');
       await quote.press('Add a material');
+      await quote.getLine('Branch joint kit').waitFor();
       await capture('materials-add');
       await quote.press('Enter one by hand');
       await quote.fill('Description', 'Condenser guard');

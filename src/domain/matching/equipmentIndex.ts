@@ -60,3 +60,16 @@ export function findCapacityIndex(candidates: readonly EquipmentItem[], capacity
   }
   return low;
 }
+
+/** The first candidate of at least `capacityW` that `isAcceptable` accepts. */
+export function findSmallest(
+  candidates: readonly EquipmentItem[],
+  capacityW: number,
+  isAcceptable?: (item: EquipmentItem) => boolean,
+): EquipmentItem | undefined {
+  for (let index = findCapacityIndex(candidates, capacityW); index < candidates.length; index++) {
+    const item = candidates[index];
+    if (item && (isAcceptable?.(item) ?? true)) return item;
+  }
+  return undefined;
+}

@@ -1,7 +1,7 @@
 import { HUNDRED_PERCENT, MILLI, scaleRounded, sumBy } from '../numbers';
 import { listPipeRuns, measureUnitDistancesMm } from '../pipes/pipeRuns';
-import type { System, SystemType } from '../survey/types';
 import { allowsSeveralUnits } from '../survey/systems';
+import type { System, SystemType } from '../survey/types';
 import type { EquipmentItem, LimitCheck, LimitCode, SystemMeasurements } from './types';
 
 const DEFAULT_MIN_RATIO = 80 * MILLI;

@@ -1,6 +1,6 @@
 import type { SystemPlan, UnitPlan } from '../capacity/systemPlans';
-import type { SystemType, UnitType } from '../survey/types';
 import { allowsSeveralUnits } from '../survey/systems';
+import type { SystemType, UnitType } from '../survey/types';
 import { suitsSystem, type EquipmentIndex } from './equipmentIndex';
 import { measureAgainstLimits } from './limits';
 import { selectOwnOutdoorUnit, selectSharedOutdoorUnit, selectSmallestUnit } from './selectUnits';

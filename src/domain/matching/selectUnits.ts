@@ -3,7 +3,7 @@ import { formatKilowatts } from '../format';
 import { unitTypeLabels } from '../labels';
 import { sumBy } from '../numbers';
 import { outdoorUnitTypes, type SystemType, type UnitType } from '../survey/types';
-import { findCapacityIndex, listCandidates, suitsSystem, type EquipmentIndex } from './equipmentIndex';
+import { findSmallest, listCandidates, suitsSystem, type EquipmentIndex } from './equipmentIndex';
 import { hasEnoughPorts, isWithinMaxRatio, isWithinPipeLimits } from './limits';
 import type { EquipmentItem, IndoorMatch, SystemMeasurements, UnitMatch } from './types';
 
@@ -31,7 +31,7 @@ export function selectSmallestUnit(
 ): Selection {
   if (requiredW === null) return { item: null, reason: 'The capacity needed is not known yet' };
   const candidates = listCandidates(index, systemType, unitType);
-  const item = candidates[findCapacityIndex(candidates, requiredW)];
+  const item = findSmallest(candidates, requiredW);
   return item
     ? { item, reason: `Smallest that covers ${formatKilowatts(requiredW)}` }
     : explainNoMatch(candidates, unitType);
@@ -71,23 +71,27 @@ export function selectSharedOutdoorUnit(
   if (requiredW === 0) return { item: null, reason: 'The capacity needed is not known yet' };
 
   const allCandidates = listCandidates(index, plan.system.type, plan.outdoorUnitType);
-  const candidates = allCandidates.filter((item) => hasEnoughPorts(item, measurements));
-  const coveringIndex = findCapacityIndex(candidates, requiredW);
-  const smallest = candidates[coveringIndex];
+  const hasPorts = (item: EquipmentItem): boolean => hasEnoughPorts(item, measurements);
+  const smallest = findSmallest(allCandidates, requiredW, hasPorts);
   if (smallest) {
     const item =
-      candidates.slice(coveringIndex).find((row) => isWithinPipeLimits(row, measurements)) ?? smallest;
+      findSmallest(
+        allCandidates,
+        requiredW,
+        (row) => hasPorts(row) && isWithinPipeLimits(row, measurements),
+      ) ?? smallest;
     const qualifier = item === smallest ? '' : ' within its pipe limits';
     return { item, reason: `Smallest that covers ${formatKilowatts(requiredW)}${qualifier}` };
   }
 
+  const candidates = allCandidates.filter(hasPorts);
   const loadW = plan.loadW ?? requiredW;
   const usableItems = candidates.filter(
     (item) => item.capacityW >= loadW && isWithinMaxRatio(item, measurements),
   );
   const largest = usableItems[usableItems.length - 1];
   // The first row of the largest capacity is the cheapest.
-  const item = largest && usableItems[findCapacityIndex(usableItems, largest.capacityW)];
+  const item = largest && findSmallest(usableItems, largest.capacityW);
   if (item) return { item, reason: `Largest available, and covers the ${formatKilowatts(loadW)} load` };
 
   const qualifier = candidates.length < allCandidates.length ? ` with ${measurements.unitCount} ports` : '';

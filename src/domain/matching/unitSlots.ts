@@ -1,6 +1,6 @@
 import type { SystemCapacity } from '../capacity/unitCapacity';
-import type { SystemType, UnitType } from '../survey/types';
 import { allowsSeveralUnits } from '../survey/systems';
+import type { SystemType, UnitType } from '../survey/types';
 import type { SystemMatch, UnitMatch } from './types';
 
 /** A position in a system that one piece of equipment fills, indoor or outdoor. */

@@ -58,7 +58,7 @@ function listUnitLines(plan: SystemPlan): MaterialLine[] {
     createUnitLine(
       `outdoor:${plan.system.id}`,
       describeUnit(plan.outdoorUnitType, plan.requiredW),
-      plan.name,
+      [plan.name, plan.system.outdoorPosition].filter(Boolean).join(' · '),
     ),
   ];
 }

@@ -167,7 +167,7 @@ describe('the schedule', () => {
     const result = calculateResult([...completeList, model], overrideMaterial(visit, pipeLine!, 9000));
 
     expect(result.lines.find((line) => line.sku === 'PP')?.quantityMilli).toBe(9000);
-    expect(result.notices).toContain('Bedroom · 1/4" + 1/2" in the survey is 1/4" + 3/8" for this brand.');
+    expect(result.notices).toContain('Bedroom · 1/4" + 1/2": this brand takes 1/4" + 3/8" instead.');
   });
 
   test('passes an extra material on at cost plus its category’s mark-up', () => {

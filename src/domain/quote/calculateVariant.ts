@@ -111,6 +111,7 @@ export function calculateVariant(
     notices: [
       ...basis.notices,
       ...matches.flatMap((match) => listSystemNotices(match, catalog)),
+      ...removedLines.map((line) => `You removed “${line.description}” from the price.`),
       ...listPriceNotices(lines, catalog),
       ...listPipeSizeNotices(basis.schedule, pipeSizes),
     ],

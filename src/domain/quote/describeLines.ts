@@ -5,14 +5,14 @@ import type { LineChange } from './lineChanges';
 import { calculateLineTotal } from './totals';
 import type { LineValues, Markup, QuoteLine, QuoteVariant } from './types';
 
+function isOnePiece({ quantityMilli, unit }: LineValues): boolean {
+  return quantityMilli === MILLI && (unit === 'each' || unit === 'job');
+}
+
 /** "14 m × £9.59", or the price alone for one piece. */
-export function formatLineFigures(
-  { quantityMilli, unit, unitPriceMinor }: LineValues,
-  currency: string,
-): string {
-  const price = formatMoney(unitPriceMinor, currency);
-  const isOnePiece = quantityMilli === MILLI && (unit === 'each' || unit === 'job');
-  return isOnePiece ? price : `${formatQuantity(quantityMilli, unit)} × ${price}`;
+function formatLineFigures(values: LineValues, currency: string): string {
+  const price = formatMoney(values.unitPriceMinor, currency);
+  return isOnePiece(values) ? price : `${formatQuantity(values.quantityMilli, values.unit)} × ${price}`;
 }
 
 export function formatLineTotal({ pricing, totalMinor }: QuoteLine, currency: string): string {
@@ -33,8 +33,7 @@ export function describeLine(line: QuoteLine, currency: string): string {
   }
   const figures =
     pricing === 'priced' ? formatLineFigures(line, currency) : formatQuantity(quantityMilli, line.unit);
-  const isFiguresRedundant = quantityMilli === MILLI && (line.unit === 'each' || line.unit === 'job');
-  return [isFiguresRedundant ? line.sku : figures, location].filter(Boolean).join(' · ');
+  return [isOnePiece(line) ? line.sku : figures, location].filter(Boolean).join(' · ');
 }
 
 /** "NV-W25 at £337.35" for another row, else the figures that differ. */
@@ -51,11 +50,14 @@ function describeOtherValues(other: LineValues, values: LineValues, currency: st
     : formatLineFigures(other, currency);
 }
 
-/** "Was 12 m", "New". */
+/** "Was 12 m, now 14 m", "Was NV-W25 at £337.35", "New". */
 export function describeChange({ previous, current }: LineChange, currency: string): string {
   if (!previous) return 'New';
   if (!current) return `No longer needed · was ${formatLineFigures(previous, currency)}`;
-  return `Was ${describeOtherValues(previous, current, currency)}`;
+  const before = `Was ${describeOtherValues(previous, current, currency)}`;
+  return previous.sku === current.sku
+    ? `${before}, now ${describeOtherValues(current, previous, currency)}`
+    : before;
 }
 
 /** "Changed by you · calculated 14 m". `null` for a line without an edit. */

@@ -74,7 +74,7 @@ describe('recalculation', () => {
     quote.changeUnit({ drainMm: 5000 });
 
     expect(listLineChanges(quote.variant).map((change) => describeChange(change, 'GBP'))).toEqual([
-      'Was 3 m',
+      'Was 3 m, now 5 m',
     ]);
     expect(listLineChanges(dismissLineChanges(quote.variant))).toEqual([]);
   });

@@ -32,7 +32,7 @@ export function findCustomLine(variant: QuoteVariant, sourceKey: string): Custom
   return variant.edits.customLines.find(({ id }) => getCustomSourceKey(id) === sourceKey);
 }
 
-export function hasNoPrice({ pricing }: Pick<QuoteLine, 'pricing'>): boolean {
+export function hasNoPrice({ pricing }: QuoteLine): boolean {
   return pricing === 'unmatched' || pricing === 'unpriced';
 }
 
@@ -50,32 +50,32 @@ export function resetLine(variant: QuoteVariant, sourceKey: string): QuoteVarian
   return setEdits(variant, { lines: omitKey(variant.edits.lines, sourceKey) });
 }
 
+/** An unmatched unit goes by its requirement: "Wall unit, 12.5 kW". */
+function getEditableDescription(description: string, { equipment }: QuoteLine): string {
+  return equipment && description === UNMATCHED_DESCRIPTION ? equipment.requirement : description;
+}
+
 /** Any change also accepts the line's current calculated values as the edit's baseline. */
 function changeLineEdit(variant: QuoteVariant, line: QuoteLine, changes: Partial<LineEdit>): QuoteVariant {
+  const calculated = getCalculatedValues(line);
   const edit: LineEdit = {
     overrides: {},
     isRemoved: false,
     ...variant.edits.lines[line.sourceKey],
     ...changes,
-    baseline: getCalculatedValues(line),
+    baseline: { ...calculated, description: getEditableDescription(calculated.description, line) },
   };
   const isEmpty = !edit.isRemoved && Object.keys(edit.overrides).length === 0;
   if (isEmpty) return resetLine(variant, line.sourceKey);
   return setEdits(variant, { lines: { ...variant.edits.lines, [line.sourceKey]: edit } });
 }
 
-/** The values that an editor starts from. An unmatched unit starts from its requirement. */
-export function getLineInput({
-  description,
-  quantityMilli,
-  unitPriceMinor,
-  pricing,
-  equipment,
-}: QuoteLine): LineInput {
+/** The values that an editor starts from. */
+export function getLineInput(line: QuoteLine): LineInput {
   return {
-    description: description === UNMATCHED_DESCRIPTION && equipment ? equipment.requirement : description,
-    quantityMilli,
-    unitPriceMinor: hasNoPrice({ pricing }) ? null : unitPriceMinor,
+    description: getEditableDescription(line.description, line),
+    quantityMilli: line.quantityMilli,
+    unitPriceMinor: hasNoPrice(line) ? null : line.unitPriceMinor,
   };
 }
 
@@ -84,9 +84,8 @@ export function editLine(variant: QuoteVariant, line: QuoteLine, changes: Partia
   const input = { ...getLineInput(line), ...changes };
   const calculated = getCalculatedValues(line);
   const hasPriceRow = line.unitCostMinor !== null;
-  const isRequirement = !hasPriceRow && input.description === line.equipment?.requirement;
   const overrides: LineOverrides = {};
-  if (input.description !== calculated.description && !isRequirement)
+  if (input.description !== getEditableDescription(calculated.description, line))
     overrides.description = input.description;
   if (input.quantityMilli !== calculated.quantityMilli) overrides.quantityMilli = input.quantityMilli;
   if (input.unitPriceMinor !== null && (!hasPriceRow || input.unitPriceMinor !== calculated.unitPriceMinor)) {
@@ -98,6 +97,11 @@ export function editLine(variant: QuoteVariant, line: QuoteLine, changes: Partia
 export function markNotCharged(variant: QuoteVariant, line: QuoteLine): QuoteVariant {
   const overrides = { ...variant.edits.lines[line.sourceKey]?.overrides, unitPriceMinor: 0 };
   return changeLineEdit(variant, line, { overrides });
+}
+
+/** Returns the edit of `previousLine` to the values that it shows. */
+export function restoreLineEdit(variant: QuoteVariant, previousLine: QuoteLine): QuoteVariant {
+  return editLine(variant, previousLine, {});
 }
 
 export function setLineRemoved(variant: QuoteVariant, line: QuoteLine, isRemoved: boolean): QuoteVariant {

@@ -1,9 +1,9 @@
 import { formatPipeSize } from '../format';
-import { allowsSeveralUnits } from '../survey/systems';
 import { getPrechargedMm } from '../matching/matchedPipework';
 import { findPairedUnit } from '../matching/selectUnits';
 import type { SystemMatch } from '../matching/types';
 import type { MaterialLine } from '../materials/types';
+import { allowsSeveralUnits } from '../survey/systems';
 import { isPipeResized, type MatchedPipeSizes } from './materialLines';
 import type { PriceCatalog } from './priceCatalog';
 import type { QuoteLine } from './types';
@@ -34,7 +34,7 @@ export function listPipeSizeNotices(
   return schedule.flatMap((line) => {
     const matchedSize = matchedSizes.get(line.sourceKey);
     return matchedSize && isPipeResized(line, matchedSize)
-      ? [`${line.description} in the survey is ${formatPipeSize(matchedSize)} for this brand.`]
+      ? [`${line.description}: this brand takes ${formatPipeSize(matchedSize)} instead.`]
       : [];
   });
 }

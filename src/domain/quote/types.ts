@@ -1,6 +1,6 @@
 import type { PricingSettings } from '../company/types';
-import type { ExtraMaterial } from '../materials/types';
 import type { LimitCheck, LimitCode } from '../matching/types';
+import type { ExtraMaterial } from '../materials/types';
 import type { LinkTarget, PriceCategory, PriceUnit } from '../prices/types';
 import type { SurveyTarget } from '../survey/completeness';
 

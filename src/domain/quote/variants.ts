@@ -61,7 +61,10 @@ export function setDiscount(variant: QuoteVariant, discount: Discount | null): Q
   return { ...variant, discount };
 }
 
-/** The remembered brands that the price list still has, or its only brand. */
+/** The price list's only brand, or else the remembered brands that it still has, in remembered order. */
 export function suggestBrands(listBrands: readonly string[], rememberedBrands: readonly string[]): string[] {
-  return listBrands.filter((brand) => listBrands.length === 1 || includesBrand(rememberedBrands, brand));
+  if (listBrands.length === 1) return [...listBrands];
+  return rememberedBrands.flatMap((remembered) =>
+    listBrands.filter((brand) => includesBrand([remembered], brand)),
+  );
 }

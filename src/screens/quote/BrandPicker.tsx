@@ -48,7 +48,7 @@ export function BrandPicker({ brands }: { brands: string[] }): ReactElement {
     >
       {errorMessage && <Banner tone="red" title="The quote was not priced" message={errorMessage} />}
       <MessageView
-        illustration="prices"
+        illustration="split"
         title="Which brands?"
         message="Each brand gets its own quote, matched to this survey and checked against the maker’s limits."
       >

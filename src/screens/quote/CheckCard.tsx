@@ -3,10 +3,17 @@ import type { ReactElement } from 'react';
 
 import type { LinkTarget } from '../../domain/prices/types';
 import { describeMovedEdit } from '../../domain/quote/describeLines';
-import { confirmLineEdit, findLine, markNotCharged, resetLine } from '../../domain/quote/lineEdits';
+import {
+  confirmLineEdit,
+  findLine,
+  markNotCharged,
+  resetLine,
+  restoreLineEdit,
+} from '../../domain/quote/lineEdits';
 import { remediesByCheck, type Remedy } from '../../domain/quote/remedies';
 import type { FailedCheck, QuoteLine, QuoteVariant } from '../../domain/quote/types';
 import type { ScreenProps } from '../../navigation/routes';
+import { useFeedback } from '../../store/context';
 import { useVisitId } from '../../store/useVisit';
 import { useOpenSurveyTarget } from '../survey/useOpenSurveyTarget';
 import { DecisionCard, type DecisionAction } from './DecisionCard';
@@ -25,9 +32,18 @@ export function CheckCard({ variant, check, onTypePrice, onLinkPrice }: CheckCar
   const visitId = useVisitId();
   const editVariant = useEditVariant(variant.id);
   const openSurveyTarget = useOpenSurveyTarget();
+  const { showToast } = useFeedback();
   const { code, severity, sourceKey, surveyTarget } = check;
   const line = sourceKey === null ? undefined : findLine(variant, sourceKey);
   const priceTarget = line?.priceTarget;
+
+  function handleNotCharged(unpricedLine: QuoteLine): void {
+    editVariant((current) => markNotCharged(current, unpricedLine));
+    showToast({
+      message: 'Marked as not charged',
+      onUndo: () => editVariant((current) => restoreLineEdit(current, unpricedLine)),
+    });
+  }
 
   const actions: Record<Remedy, DecisionAction | null | undefined> = {
     link_price: priceTarget && {
@@ -39,7 +55,7 @@ export function CheckCard({ variant, check, onTypePrice, onLinkPrice }: CheckCar
     not_charged: line && {
       label: 'Not charged',
       icon: 'money-off',
-      onPress: () => editVariant((current) => markNotCharged(current, line)),
+      onPress: () => handleNotCharged(line),
     },
     swap_unit: line && {
       label: 'Swap the unit',
@@ -76,7 +92,7 @@ export function CheckCard({ variant, check, onTypePrice, onLinkPrice }: CheckCar
 
   const message =
     code === 'edit_needs_review' && line
-      ? `${check.message} ${describeMovedEdit(variant, line)}`
+      ? `${line.description}. ${describeMovedEdit(variant, line)}`
       : check.message;
   return (
     <DecisionCard

@@ -39,6 +39,7 @@ export function QuoteFooter({ variant }: { variant: QuoteVariant }): ReactElemen
       <Button
         label="Compare"
         variant="outlined"
+        style={styles.secondary}
         onPress={() => navigation.navigate('Compare', { visitId })}
       />
       <Button
@@ -54,5 +55,6 @@ export function QuoteFooter({ variant }: { variant: QuoteVariant }): ReactElemen
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: theme.spacing.sm },
+  secondary: { minWidth: '32%' },
   main: { flex: 1 },
 });

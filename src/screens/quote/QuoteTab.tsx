@@ -44,7 +44,7 @@ function QuoteStart(): ReactElement {
   if (!hasSystems) {
     return (
       <AddSystemMessage
-        illustration="prices"
+        illustration="split"
         title="Nothing to price yet"
         message="Add the rooms and a system, and the quote follows."
       />

@@ -11,7 +11,8 @@ import { Section } from '../../components/Section';
 import { SummaryCard } from '../../components/SummaryCard';
 import { Text } from '../../components/Text';
 import { formatMoney } from '../../domain/format';
-import { describeChange, formatDifference, formatLineFigures } from '../../domain/quote/describeLines';
+import { describeChange, formatDifference } from '../../domain/quote/describeLines';
+import { calculateLineTotal } from '../../domain/quote/totals';
 import type { QuoteVariant } from '../../domain/quote/types';
 import { previewPriceUpdate, type CurrentPrices } from '../../domain/quote/updatePrices';
 import type { ScreenProps } from '../../navigation/routes';
@@ -90,7 +91,7 @@ function PriceUpdatePreview({
               key={change.sourceKey}
               title={(change.current ?? change.previous)?.description ?? ''}
               detail={describeChange(change, currency)}
-              value={change.current ? formatLineFigures(change.current, currency) : undefined}
+              value={change.current ? formatMoney(calculateLineTotal(change.current), currency) : undefined}
             />
           ))}
         </RowGroup>
