@@ -2,11 +2,21 @@ import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from '@reac
 import { type ReactElement, useContext, useEffect, useRef } from 'react';
 import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Icon } from '../components/Icon';
+import { Icon, type IconName } from '../components/Icon';
 import { Text } from '../components/Text';
 import { theme } from '../constants/theme';
 import type { VisitTabName } from './routes';
-import { visitTabIcons } from './visitTabIcons';
+
+const tabIcons: Record<VisitTabName, IconName> = {
+  Rooms: 'meeting-room',
+  Systems: 'hvac',
+  Electrics: 'bolt',
+  Drainage: 'water-drop',
+  Photos: 'photo-camera',
+  Notes: 'notes',
+  Materials: 'inventory-2',
+  Quote: 'request-quote',
+};
 
 const MIN_TAB_WIDTH = 64;
 
@@ -55,7 +65,7 @@ export function VisitTabBar({ state, navigation, insets }: BottomTabBarProps): R
               style={({ pressed }) => [styles.tab, { minWidth: tabWidth }, pressed && styles.pressed]}
             >
               {isActive && <View style={styles.indicator} />}
-              <Icon name={visitTabIcons[name as VisitTabName]} color={theme.colors[color]} />
+              <Icon name={tabIcons[name as VisitTabName]} color={theme.colors[color]} />
               <Text variant="small" color={color}>
                 {name}
               </Text>

@@ -1,17 +1,19 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
-import { photoTabs } from '../screens/photos/routes';
-import { quoteTabs } from '../screens/quote/routes';
-import { surveyTabs } from '../screens/survey/routes';
+import { MaterialsTab } from '../screens/materials/MaterialsTab';
+import { PhotosTab } from '../screens/photos/PhotosTab';
+import { QuoteTab } from '../screens/quote/QuoteTab';
+import { DrainageTab } from '../screens/survey/DrainageTab';
+import { ElectricsTab } from '../screens/survey/ElectricsTab';
+import { NotesTab } from '../screens/survey/NotesTab';
+import { RoomsTab } from '../screens/survey/rooms/RoomsTab';
+import { SystemsTab } from '../screens/survey/systems/SystemsTab';
 import { VisitHeader } from '../screens/visits/VisitHeader';
 import type { VisitTabName } from './routes';
 import { VisitTabBar } from './VisitTabBar';
-import { visitTabIcons } from './visitTabIcons';
 
 const Tabs = createBottomTabNavigator<Record<VisitTabName, undefined>>();
-
-const tabs = { ...surveyTabs, ...photoTabs, ...quoteTabs };
 
 export function VisitTabNavigator(): ReactElement {
   return (
@@ -22,9 +24,14 @@ export function VisitTabNavigator(): ReactElement {
         screenOptions={{ headerShown: false }}
         tabBar={(props) => <VisitTabBar {...props} />}
       >
-        {(Object.keys(visitTabIcons) as VisitTabName[]).map((name) => (
-          <Tabs.Screen key={name} name={name} component={tabs[name] ?? VisitHeader} />
-        ))}
+        <Tabs.Screen name="Rooms" component={RoomsTab} />
+        <Tabs.Screen name="Systems" component={SystemsTab} />
+        <Tabs.Screen name="Electrics" component={ElectricsTab} />
+        <Tabs.Screen name="Drainage" component={DrainageTab} />
+        <Tabs.Screen name="Photos" component={PhotosTab} />
+        <Tabs.Screen name="Notes" component={NotesTab} />
+        <Tabs.Screen name="Materials" component={MaterialsTab} />
+        <Tabs.Screen name="Quote" component={QuoteTab} />
       </Tabs.Navigator>
     </>
   );

@@ -75,7 +75,13 @@ export function SignQuoteScreen({ navigation, route }: ScreenProps<'SignQuote'>)
 
   return (
     <ScreenLayout
-      header={<ScreenHeader title="Accept the quote" subtitle={visit.siteAddress || visit.customerName} />}
+      header={
+        <ScreenHeader
+          leading="close"
+          title="Accept the quote"
+          subtitle={visit.siteAddress || visit.customerName}
+        />
+      }
       footer={
         <>
           {errorMessage !== null && (
