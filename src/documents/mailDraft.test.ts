@@ -10,7 +10,6 @@ function buildDocument(changes: Partial<StoredDocument> = {}): StoredDocument {
     ...files,
     kind: 'short_quote',
     revisionNumber: 1,
-    totalMinor: 0,
     isDraft: false,
     isFrozen: false,
     ...changes,

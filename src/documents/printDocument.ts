@@ -55,7 +55,6 @@ export async function printDocument(
     htmlPath,
     createdAt: services.clock.getTime(),
     revisionNumber: quote?.quotation.revisionNumber ?? null,
-    totalMinor: quote && quote.kind !== 'order_list' ? quote.variant.result.totals.totalMinor : null,
     isDraft: isDraft(content),
     isFrozen: content.kind === 'signed_quote',
     fingerprint: calculateFingerprint(content),

@@ -52,7 +52,6 @@ export interface StoredDocument {
   createdAt: number;
   /** `null` for a document without a quotation. */
   revisionNumber: number | null;
-  totalMinor: number | null;
   /** A hash of what was printed. A document is stale when the visit gives a different one. */
   fingerprint: string;
   isDraft: boolean;
