@@ -21,7 +21,7 @@ export async function openTab(name: string): Promise<void> {
   fireEvent.press(await screen.findByRole('tab', { name }));
 }
 
-export async function openSystem(name: RegExp): Promise<void> {
+export async function openSystem(name: string): Promise<void> {
   await openTab('Systems');
   await pressButton(name);
 }

@@ -1,7 +1,7 @@
 import type { UnitCapacities } from '../capacity/unitCapacity';
 import { sumBy } from '../numbers';
 import { listSurveyPipeRuns } from '../pipes/pipeRuns';
-import type { System } from './types';
+import type { IndoorUnit, System } from './types';
 
 /** An unmeasured length counts as zero. */
 export interface SystemSummary {
@@ -10,8 +10,8 @@ export interface SystemSummary {
   pumpCount: number;
 }
 
-export function countPumps(system: System): number {
-  return system.indoorUnits.filter((unit) => unit.condensate === 'pump').length;
+export function countPumps(units: readonly IndoorUnit[]): number {
+  return units.filter((unit) => unit.condensate === 'pump').length;
 }
 
 export function summarizeSystem(system: System, capacities: UnitCapacities): SystemSummary {
@@ -19,6 +19,6 @@ export function summarizeSystem(system: System, capacities: UnitCapacities): Sys
   return {
     totalRunMm: sumBy(listSurveyPipeRuns(system, capacities), (run) => run.lengthMm ?? 0),
     maxHeightDifferenceMm: Math.max(0, ...units.map((unit) => Math.abs(unit.heightDifferenceMm ?? 0))),
-    pumpCount: countPumps(system),
+    pumpCount: countPumps(units),
   };
 }

@@ -7,7 +7,14 @@ import {
   buildVisit,
   createSequentialIds,
 } from '../../../dev/fixtures/surveyRecords';
-import { addSystem, changeSystemType, createSystem, removeSystem, restoreSystem } from './systems';
+import {
+  addSystem,
+  changeSystemType,
+  createSystem,
+  removeSystem,
+  repeatJointSpacings,
+  restoreSystem,
+} from './systems';
 import { systemTypes } from './types';
 
 const names = ['A', 'B', 'C'];
@@ -106,4 +113,9 @@ describe('removeSystem', () => {
   test('is reversed by restoreSystem', () => {
     expect(restoreSystem(removeSystem(visit, 'system'), visit, 'system')).toEqual(visit);
   });
+});
+
+test('repeatJointSpacings fills blanks from the spacing before, and overwrites nothing', () => {
+  const system = { ...buildSystem('vrf', []), jointSpacingsMm: [null, 3000, null, 5000, null] };
+  expect(repeatJointSpacings(system).jointSpacingsMm).toEqual([null, 3000, 3000, 5000, 5000]);
 });

@@ -1,5 +1,6 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 
 import { useAutosaveForm } from '../../components/forms/useAutosaveForm';
 import { RowGroup } from '../../components/RowGroup';
@@ -9,19 +10,20 @@ import { Text } from '../../components/Text';
 import { theme } from '../../constants/theme';
 import { formatCount } from '../../domain/format';
 import { unitTypeLabels } from '../../domain/labels';
-import { getSystemName, getUnitName } from '../../domain/survey/descriptions';
+import { getUnitName } from '../../domain/survey/descriptions';
 import { drainSchema, getDrainFields } from '../../domain/survey/formSchemas';
 import { findById } from '../../domain/survey/records';
 import { updateSystem } from '../../domain/survey/systems';
 import { countPumps } from '../../domain/survey/systemSummary';
 import type { IndoorUnit } from '../../domain/survey/types';
 import { updateUnit } from '../../domain/survey/units';
+import type { Visit } from '../../domain/visit/types';
 import { useEditVisit, useVisit, useVisitId } from '../../store/useVisit';
 import { AddSystemMessage } from './AddSystemMessage';
 import { DrainageFields } from './fields/DrainageFields';
-import { useSystemIds } from './useSystemIds';
+import { useSystemIds, useSystemName } from './systemHooks';
 
-const DrainageForm = memo(function DrainageForm({ systemId, unit }: { systemId: string; unit: IndoorUnit }) {
+function DrainageForm({ systemId, unit }: { systemId: string; unit: IndoorUnit }): ReactElement {
   const visitId = useVisitId();
   const name = useVisit((visit) => getUnitName(unit, visit.rooms));
   const editVisit = useEditVisit();
@@ -52,17 +54,23 @@ const DrainageForm = memo(function DrainageForm({ systemId, unit }: { systemId: 
       />
     </View>
   );
-});
+}
 
-function DrainageSection({ systemId }: { systemId: string }): ReactElement | null {
-  const system = useVisit((visit) => findById(visit.systems, systemId));
-  const name = useVisit((visit) => (system ? getSystemName(system, visit.systems) : ''));
-  if (!system) return null;
+function DrainageRow({ systemId, unitId }: { systemId: string; unitId: string }): ReactElement | null {
+  const unit = useVisit((visit) => findById(findById(visit.systems, systemId)?.indoorUnits ?? [], unitId));
+  return unit ? <DrainageForm systemId={systemId} unit={unit} /> : null;
+}
+
+function DrainageSection({ systemId }: { systemId: string }): ReactElement {
+  const getUnits = (visit: Visit): IndoorUnit[] => findById(visit.systems, systemId)?.indoorUnits ?? [];
+  const unitIds = useVisit(useShallow((visit) => getUnits(visit).map(({ id }) => id)));
+  const pumpCount = useVisit((visit) => countPumps(getUnits(visit)));
+  const name = useSystemName(systemId);
   return (
-    <Section title={name} value={formatCount(countPumps(system), 'pump')}>
+    <Section title={name} value={formatCount(pumpCount, 'pump')}>
       <RowGroup>
-        {system.indoorUnits.map((unit) => (
-          <DrainageForm key={unit.id} systemId={systemId} unit={unit} />
+        {unitIds.map((unitId) => (
+          <DrainageRow key={unitId} systemId={systemId} unitId={unitId} />
         ))}
       </RowGroup>
     </Section>

@@ -8,7 +8,6 @@ import { ScreenLayout } from '../../components/ScreenLayout';
 import { Section } from '../../components/Section';
 import { SwitchRow } from '../../components/SwitchRow';
 import { theme } from '../../constants/theme';
-import { getSystemName } from '../../domain/survey/descriptions';
 import { electricsSchema, getElectricsFields } from '../../domain/survey/formSchemas';
 import { findById } from '../../domain/survey/records';
 import { updateSystem } from '../../domain/survey/systems';
@@ -19,7 +18,7 @@ import { AddSystemMessage } from './AddSystemMessage';
 import { MetresField } from './fields/MetresField';
 import { SuggestedTextField } from './fields/SuggestedTextField';
 import { TabNextStepButton } from './NextStepButton';
-import { useSystemIds } from './useSystemIds';
+import { useSystemIds, useSystemName } from './systemHooks';
 
 const supplySuggestions = ['Consumer unit', 'Sub-board', 'Spur'];
 
@@ -77,7 +76,7 @@ function ElectricsForm({ systemId, electrics }: { systemId: string; electrics: E
 
 function ElectricsSection({ systemId }: { systemId: string }): ReactElement | null {
   const system = useVisit((visit) => findById(visit.systems, systemId));
-  const name = useVisit((visit) => (system ? getSystemName(system, visit.systems) : ''));
+  const name = useSystemName(systemId);
   if (!system) return null;
   return (
     <View role="group" aria-label={name}>

@@ -29,7 +29,7 @@ async function listRerenderedElements(textByLabel) {
 
 test('a keystroke in one of eight units re-renders the controls of that unit only', async () => {
   await renderSurvey({ example: 'vrf', brands: ['Norvane'] });
-  await openSystem(/^VRF/);
+  await openSystem('VRF');
   await pressButton(/^3\. Office 3/);
   await screen.findByLabelText('Pipe route');
 

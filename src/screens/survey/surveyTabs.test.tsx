@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildRoom, buildSystem, buildUnit } from '../../../dev/fixtures/surveyRecords';
 import {
   chooseOption,
   fillFields,
@@ -8,6 +9,10 @@ import {
   pressButton,
   renderSurvey,
 } from '../../../dev/testing/survey';
+
+const unpoweredSystem = buildSystem('single', [buildUnit('Lounge')], {
+  electrics: { supply: '', cableMm: null, hasIsolator: true, notes: '' },
+});
 
 test('electrics are saved as they are entered', async () => {
   const { restart, user } = await renderSurvey({ example: 'single-split' });
@@ -30,7 +35,7 @@ test('an edit on the Drainage tab reaches the System Editor', async () => {
   await chooseOption('Pump');
   await fillFields({ 'Drain length': '4.5' });
 
-  await openSystem(/^Single-split/);
+  await openSystem('Single-split');
 
   await screen.findByLabelText('Pipe route');
   expect(screen.getByLabelText('Drain length')).toHaveDisplayValue('4.5');
@@ -40,7 +45,7 @@ test('an edit on the Drainage tab reaches the System Editor', async () => {
 test('an edit in the System Editor reaches a Drainage tab that is already mounted', async () => {
   await renderSurvey({ example: 'single-split' });
   await openTab('Drainage');
-  await openSystem(/^Single-split/);
+  await openSystem('Single-split');
   await screen.findByLabelText('Pipe route');
   await fillFields({ 'Drain length': '9' });
 
@@ -48,6 +53,19 @@ test('an edit in the System Editor reaches a Drainage tab that is already mounte
   await openTab('Drainage');
 
   expect(await screen.findByDisplayValue('9')).toBeOnTheScreen();
+});
+
+test('the next step opens the same tab again after the installer has left it', async () => {
+  await renderSurvey({
+    edit: (visit) => ({ ...visit, rooms: [buildRoom('Lounge')], systems: [unpoweredSystem] }),
+  });
+  await pressButton('Next: electrics');
+  await screen.findByLabelText('Supply');
+  await openTab('Rooms');
+
+  await pressButton('Next: electrics');
+
+  expect(await screen.findByLabelText('Supply')).toBeOnTheScreen();
 });
 
 describe('notes', () => {

@@ -19,7 +19,7 @@ async function renderNewSystem(rooms = [lounge]) {
 
 async function renderMultiSplit(brands: string[] = []) {
   const app = await renderSurvey({ example: 'multi-split', brands });
-  await openSystem(/^Multi-split/);
+  await openSystem('Multi-split');
   return app;
 }
 
@@ -50,7 +50,7 @@ test('"Below" chosen before the height is typed survives a restart', async () =>
   await fillFields({ 'Height difference': '3' });
 
   await restart();
-  await openSystem(/^Single-split/);
+  await openSystem('Single-split');
 
   expect(await screen.findByRole('radio', { name: 'Below' })).toBeChecked();
   expect(screen.getByLabelText('Height difference')).toHaveDisplayValue('3');
@@ -61,7 +61,7 @@ test('an invalid route in a new system returns after a restart', async () => {
   await fillFields({ 'Pipe route': '900' });
 
   await restart();
-  await openSystem(/^Single-split/);
+  await openSystem('Single-split');
 
   expect(await screen.findByText('Enter 0.1 to 300 m')).toBeOnTheScreen();
 });
