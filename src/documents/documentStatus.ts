@@ -7,7 +7,7 @@ import type { DocumentContent } from './types';
  * `stale`: not sent, and it would print differently now.
  * `superseded`: the same for a sent or signed document, which is kept as a record.
  */
-export type DocumentStatus = 'current' | 'stale' | 'superseded';
+type DocumentStatus = 'current' | 'stale' | 'superseded';
 
 const quoteKinds: readonly DocumentKind[] = ['short_quote', 'detailed_quote', 'full_package'];
 

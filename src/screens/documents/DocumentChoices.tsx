@@ -32,7 +32,7 @@ export function DocumentChoices({ source, pendingKind, onChoose }: DocumentChoic
   return (
     <>
       {quotedVariant ? (
-        <QuotedVariantCard visit={visit} variant={quotedVariant} />
+        <QuotedVariantCard source={source} variant={quotedVariant} />
       ) : (
         <Banner
           tone="blue"

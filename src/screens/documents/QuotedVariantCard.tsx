@@ -3,18 +3,19 @@ import type { ReactElement } from 'react';
 import { Pill } from '../../components/Pill';
 import { SummaryCard } from '../../components/SummaryCard';
 import { Text } from '../../components/Text';
+import type { DocumentSource } from '../../documents/documentContent';
 import { formatMoney } from '../../domain/format';
 import type { QuoteVariant } from '../../domain/quote/types';
-import { formatQuoteNumber, getCurrentRevision, getRevisionNumber } from '../../domain/sales/quotation';
-import type { Visit } from '../../domain/visit/types';
+import { getQuoteProgress } from '../../domain/sales/quoteProgress';
+
+interface QuotedVariantCardProps {
+  source: DocumentSource;
+  variant: QuoteVariant;
+}
 
 /** Which variant and revision the documents will print. */
-export function QuotedVariantCard({ visit, variant }: { visit: Visit; variant: QuoteVariant }): ReactElement {
-  const captions = [
-    visit.quoteNumber !== null && formatQuoteNumber(visit.quoteNumber),
-    `Revision ${getRevisionNumber(visit)}`,
-    getCurrentRevision(visit)?.sentAt ? 'Sent' : 'Not sent yet',
-  ];
+export function QuotedVariantCard({ source, variant }: QuotedVariantCardProps): ReactElement {
+  const { title, detail } = getQuoteProgress(source.visit, source.today);
   return (
     <SummaryCard
       label={`${variant.brand} quote`}
@@ -22,7 +23,7 @@ export function QuotedVariantCard({ visit, variant }: { visit: Visit; variant: Q
       badge={!variant.result.isComplete && <Pill tone="red" label="Draft" />}
     >
       <Text variant="caption" color="secondaryOnDark">
-        {captions.filter(Boolean).join(' · ')}
+        {title} · {detail}
       </Text>
     </SummaryCard>
   );

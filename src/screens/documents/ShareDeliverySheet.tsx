@@ -5,6 +5,7 @@ import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Sheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
 import { useTask } from '../../components/useTask';
 import { documentKindLabels } from '../../documents/documentNames';
 import type { StoredDocument } from '../../domain/sales/types';
@@ -64,7 +65,7 @@ export function ShareDeliverySheet({ delivery, onClose }: ShareDeliverySheetProp
   return (
     <Sheet
       title="Send with another app"
-      subtitle="No mail app is set up. Copy the address, then share the PDF."
+      subtitle="This phone has no mail app set up"
       onClose={() => handleClose(sharedDocuments)}
       footer={hasOneDocument && shareButtons}
     >
@@ -74,7 +75,7 @@ export function ShareDeliverySheet({ delivery, onClose }: ShareDeliverySheetProp
           <ListRow
             key={label}
             title={copiedLabel === label ? `${label} copied` : label}
-            detail={text.replace(/\s+/g, ' ')}
+
             action={
               <IconButton
                 icon={copiedLabel === label ? 'check' : 'content-copy'}
@@ -82,7 +83,11 @@ export function ShareDeliverySheet({ delivery, onClose }: ShareDeliverySheetProp
                 onPress={() => runTask(() => handleCopy(label, text))}
               />
             }
-          />
+          >
+            <Text variant="caption" numberOfLines={2}>
+              {text.replace(/\s+/g, ' ')}
+            </Text>
+          </ListRow>
         ))}
       </RowGroup>
       {!hasOneDocument && shareButtons}

@@ -32,7 +32,7 @@ export function StoredDocumentList({
   }
 
   return (
-    <Section title="Saved PDFs">
+    <Section title="Saved documents">
       {allowsSelection && <Text variant="caption">Tick several to e-mail them together.</Text>}
       <RowGroup>
         {documents.map((document) => (

@@ -142,7 +142,7 @@ describe('the preview', () => {
     await pressButton(app, 'Mark as sent');
     await pressButton(app, 'Back');
 
-    expect(await screen.findByRole('button', { name: /^Short quote PDF.*Sent/ })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: /^Short quote PDF/ })).toHaveTextContent(/Sent/);
   });
 
   it('offers the address to copy and the share sheet when there is no mail app', async () => {
@@ -167,7 +167,8 @@ describe('the preview', () => {
       afterSeed: ({ stores }, visitId) =>
         stores.visits.getState().editVisit(visitId, (visit) => ({ ...visit, siteAddress: '1 New Street' })),
     });
-    await pressButton(app, /^Short quote PDF.*Out of date/);
+    await pressButton(app, /^Short quote PDF/);
+    expect(await screen.findByText('Out of date')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'E-mail' })).toBeNull();
 
     await pressButton(app, 'Update document');
