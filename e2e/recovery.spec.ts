@@ -5,6 +5,7 @@ import { FormScope } from './pages/FormScope';
 import { HomePage } from './pages/HomePage';
 import { PaywallPage } from './pages/PaywallPage';
 import { PhotosPage, roomPhotoPath } from './pages/PhotosPage';
+import { PriceImportPage, supplierPriceListPath } from './pages/PriceImportPage';
 import { QuotePage } from './pages/QuotePage';
 import { SurveyPage } from './pages/SurveyPage';
 import { editors, runSteps, signatureSteps } from './recovery/editors';
@@ -60,6 +61,21 @@ test.describe('a reload loses nothing', () => {
     await (await home.openVisit('Marcus Bell')).openTab('Photos');
     await photos.getButton(/^You have an unsaved sketch/).click();
     await expect(page.getByTestId(/^mark-/).filter({ visible: true })).toHaveCount(1);
+  });
+
+  test('in the column mapping', async ({ page, app }) => {
+    const priceImport = new PriceImportPage(page, app);
+    const openMapping = async () => {
+      await new FormScope(page).press(/^Import your prices/);
+      await priceImport.chooseFile(supplierPriceListPath);
+    };
+    await app.open();
+    await openMapping();
+    await priceImport.choose('Cost price', 'Account rate');
+
+    await app.restart();
+    await openMapping();
+    await expect(priceImport.getMappingRow('Cost price')).toContainText('Account rate');
   });
 
   test('in a signature', async ({ page, app }) => {

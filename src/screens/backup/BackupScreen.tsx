@@ -1,5 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
@@ -17,6 +17,8 @@ import { useFeedback, useStores, useToday } from '../../store/context';
 import { JobProgress } from './JobProgress';
 import { useBackup } from './useBackup';
 
+const failureTitles = { backup: 'The backup did not finish', restore: 'Nothing was restored' };
+
 function buildSavedQuestion(missingFileCount: number): string {
   const question = 'Lineset cannot tell whether the file reached the place you chose.';
   if (missingFileCount === 0) return question;
@@ -30,9 +32,11 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactElemen
   const lastBackupAt = useBackup((state) => state.lastBackupAt);
   const hasJob = useBackup((state) => state.progress?.job === 'backup' || state.progress?.job === 'check');
   const { isRunning, errorMessage, runTask } = useTask();
+  const [action, setAction] = useState<keyof typeof failureTitles>('backup');
   usePreventRemove(hasJob, cancelJob);
 
   async function handleBackup(): Promise<void> {
+    setAction('backup');
     const missingFileCount = await shareBackup();
     const isSaved = await confirm({
       title: 'Did you save the backup?',
@@ -44,6 +48,7 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactElemen
   }
 
   async function handleRestore(): Promise<void> {
+    setAction('restore');
     if (await pickBackup()) navigation.navigate('Restore');
   }
 
@@ -51,18 +56,18 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactElemen
     <JobProgress />
   ) : (
     <>
-      {errorMessage && <Banner tone="red" title="Nothing was changed" message={errorMessage} />}
+      {errorMessage && <Banner tone="red" title={failureTitles[action]} message={errorMessage} />}
       <Button
         variant="action"
         icon="backup"
         label="Make a backup"
-        isDisabled={isRunning}
+        isBusy={isRunning && action === 'backup'}
         onPress={() => runTask(handleBackup)}
       />
       <Button
         variant="outlined"
         label="Restore from a backup"
-        isDisabled={isRunning}
+        isBusy={isRunning && action === 'restore'}
         onPress={() => runTask(handleRestore)}
       />
     </>

@@ -5,8 +5,7 @@ import { Text } from '../../components/Text';
 import { theme } from '../../constants/theme';
 
 const benefits = [
-  'Unlimited surveys and quotes',
-  'Units and materials worked out for you',
+  'Unlimited surveys, materials and quotes',
   'Your logo on every PDF',
   'Works with no signal',
   'We never receive your data',
