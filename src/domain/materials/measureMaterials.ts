@@ -4,7 +4,7 @@ import { MILLI } from '../numbers';
 import { countBranchJoints, getRunName, type PipeRun } from '../pipes/pipeRuns';
 import type { MaterialKey } from './types';
 
-const TRUNKING_LENGTH_MM = 2000;
+export const TRUNKING_LENGTH_MM = 2000;
 const BEND_INTERVAL_MM = 3000;
 const CABLE_ALLOWANCE_MM = 2000;
 
