@@ -14,7 +14,7 @@ import { getImageDirectory, storeCapture, storePhotoFiles } from './photoFiles';
 export type PhotoSource = 'camera' | 'library';
 
 /** A picker result that is still in the cache. */
-export interface PickedImage {
+interface PickedImage {
   image: ImageFile;
   target: PhotoTarget;
 }

@@ -14,7 +14,7 @@ export interface Box extends CanvasSize {
   y: number;
 }
 
-export interface LabelOptions {
+interface LabelOptions {
   maxLabelCount: number;
   /** Areas that stay free of dots and labels. */
   reservedBoxes: Box[];

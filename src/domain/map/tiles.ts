@@ -13,7 +13,7 @@ export interface TileLayer {
 export const areaLayer: TileLayer = { name: 'area', tileDegrees: 5, extent: 2500 };
 export const regionLayer: TileLayer = { name: 'region', tileDegrees: 20, extent: 800 };
 
-export interface TileAddress {
+interface TileAddress {
   layer: TileLayer;
   column: number;
   row: number;

@@ -24,7 +24,7 @@ export function getHaloColor(color: string): string {
   return brightness > 150 ? NAVY : WHITE;
 }
 
-export interface MarkMetrics {
+interface MarkMetrics {
   strokeWidth: number;
   haloWidth: number;
   arrowHeadLength: number;

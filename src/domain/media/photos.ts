@@ -13,13 +13,13 @@ export interface PhotoTarget extends PhotoTag {
   visitId: string;
 }
 
-export interface TagOption {
+interface TagOption {
   key: string;
   label: string;
   tag: PhotoTag;
 }
 
-export interface PhotoGroup extends TagOption {
+interface PhotoGroup extends TagOption {
   photos: Photo[];
 }
 

@@ -6,7 +6,7 @@ export const MAX_LABEL_LENGTH = 80;
 const MAX_LINE_LENGTH = 22;
 const LINE_SPACING = 1.2;
 
-export interface TextLayout extends CanvasSize {
+interface TextLayout extends CanvasSize {
   lines: string[];
   fontSize: number;
   lineHeight: number;

@@ -30,7 +30,7 @@ export function StoredImage({ path, onLoad }: StoredImageProps): ReactElement {
     <Image
       testID="stored-image"
       source={{ uri: files.getUri(path) }}
-      alt=""
+      accessibilityLabel=""
       contentFit="cover"
       // The disk cache would keep a copy of a deleted photo.
       cachePolicy="memory"
