@@ -86,7 +86,7 @@ export const scenes: Scene[] = [
         .replace('233.50', '€99233450.00')
         .replace(
           'Norvane wall unit 2.0 kW',
-          'Norvane whisper-quiet designer wall unit in brushed graphite with Wi-Fi, 2.0 kW',
+          'Norvane whisper-quiet designer wall unit in brushed graphite with Wi-Fi 2.0 kW',
         )
         .replace('259.50', 'from 1950')
         .replace('6.85', '7.15')

@@ -1,4 +1,5 @@
 import { unitTypeLabels } from '../labels';
+import { TRUNKING_LENGTH_MM } from '../materials/measureMaterials';
 import { MILLI, scaleRounded } from '../numbers';
 import { normalizeBrand } from '../text';
 import { unitTypes } from './equipmentRange';
@@ -35,8 +36,10 @@ function createSourceResolver(linkedItems: PriceItem[], equipmentBrands: string[
 function createMaterialItem(link: MaterialLink, { item, ...price }: SourcePrice): PriceBookItem {
   const { materialKey, pipeSize } = link;
   const { category, unit } = priceKeyDefinitions[materialKey];
+  const isTrunkingByMetre = materialKey === 'trunking' && item?.unit === 'm';
   return {
     ...price,
+    costMinor: scaleRounded(price.costMinor, isTrunkingByMetre ? TRUNKING_LENGTH_MM : MILLI, MILLI),
     sku: item?.sku ?? ['own', materialKey, pipeSize?.liquid, pipeSize?.gas].filter(Boolean).join('-'),
     category: item && item.category !== 'equipment' ? item.category : category,
     description: item?.description ?? formatTarget(link),

@@ -74,6 +74,7 @@ describe('layout', () => {
     ['other letter case', clean.replace(HEADER, 'SKU,CATEGORY,Description,Unit,Cost Price (£)')],
     ['synonyms', clean.replace('sku', 'Code').replace('cost_price', 'Price').replace('labour', 'Labor')],
     ['a repeated header', `${clean}${HEADER}\n`],
+    ['a byte-order mark in the middle', clean.replace('P2', '\ufeffP2')],
     ['a total row', `${clean}Total,,,,52.50\n`],
   ])('reads a file with %s as the clean one', (_, text) => {
     expect(parseText(text)).toEqual(parseText(clean));

@@ -47,6 +47,15 @@ describe('buildPriceBook', () => {
     expect(listBookItems([createItem('hose', { unit: 'm' })], links)).toMatchObject([{ costMinor: 6000 }]);
   });
 
+  it('prices a length of trunking from a row that is sold by the metre', () => {
+    const links: Partial<PriceLinks> = {
+      materials: [{ materialKey: 'trunking', source: { kind: 'item', sku: 'T1' } }],
+    };
+    expect(listBookItems([createItem('T1', { unit: 'm' })], links)).toMatchObject([
+      { unit: 'each', costMinor: 12_000 },
+    ]);
+  });
+
   it('adds no mark-up to a typed price', () => {
     expect(listBookItems([], linkDrainHose({ kind: 'typed', priceMinor: 150 }))).toMatchObject([
       { costMinor: 150, markupMilliPercent: 0 },

@@ -8,8 +8,7 @@ export type PriceCategory = (typeof priceCategories)[number];
 export const priceUnits = ['each', 'm', 'hour', 'job'] as const;
 export type PriceUnit = (typeof priceUnits)[number];
 
-export const quantityBases = ['visit', 'system', 'indoor_unit', 'pipe_metre'] as const;
-export type QuantityBasis = (typeof quantityBases)[number];
+export type QuantityBasis = 'visit' | 'system' | 'indoor_unit' | 'pipe_metre';
 
 export type PriceKey = MaterialKey | 'extra_pipe';
 

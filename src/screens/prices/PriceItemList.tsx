@@ -22,7 +22,7 @@ interface PriceItemListProps {
   categories?: readonly PriceCategory[];
   /** Adds cost and mark-up to the selling price. The customer must not see them. */
   showsCosts?: boolean;
-  /** Shown above the search field. */
+  /** Shown above the search field, except during a search, when the results must clear the keyboard. */
   children?: ReactNode;
 }
 
@@ -64,7 +64,7 @@ export function PriceItemList({
 
   const header = (
     <>
-      {children}
+      {searchText === '' && children}
       <SearchField label="Search by name, SKU or brand" value={searchText} onChange={setSearchText} />
       <ScrollView
         horizontal

@@ -5,7 +5,7 @@ import type { RowError } from '../../domain/prices/types';
 
 export function RowErrorRow({ error }: { error: RowError }): ReactElement {
   const { row, line, column, message } = error;
-  const columnText = column === null ? '' : ` · column “${column}”`;
+  const columnText = column === null ? '' : ` · ${column}`;
   return (
     <ListRow
       icon="error-outline"

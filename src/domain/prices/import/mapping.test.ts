@@ -1,6 +1,6 @@
 import { runTask } from '../task';
 import { listUnknownCategories, listUnknownUnitTypes } from './columnSamples';
-import { listMissingFields, recognizeColumns, type ColumnMapping } from './mapping';
+import { assignColumn, listMissingFields, recognizeColumns, type ColumnMapping } from './mapping';
 import { readRows } from './readRows';
 import { readTable } from './readTable';
 
@@ -56,6 +56,10 @@ describe('a file with foreign headings', () => {
   it('marks indoor units as sets on request', () => {
     const { items } = runTask(readRows(table, { ...mapping, isPricedAsSets: true }));
     expect(items.map((item) => item.includesOutdoor)).toEqual([true, true, undefined]);
+  });
+
+  it('drops the fixed brand once a brand column is chosen', () => {
+    expect(assignColumn(mapping, table.headers, 'brand', 1).fixedBrand).toBe('');
   });
 
   it('lists the terms that need a meaning', () => {

@@ -5,7 +5,7 @@ import { columns, priceFields } from './columns';
 import { findFieldForHeader, listHeaderNames, normalizeHeader } from './headers';
 import { createRefusal, ImportRefusedError } from './refusals';
 
-/** How to read one layout of file. A fixed value fills a blank or missing cell. */
+/** How to read one layout of file. A fixed value stands in for a missing column. */
 export interface ColumnMapping {
   columnIndexes: Partial<Record<PriceField, number>>;
   /** `by_capacity`: a row with a capacity is equipment, and any other row is a material. */
@@ -23,6 +23,14 @@ export interface ColumnMapping {
 
 /** "cost_price" and "cost" name the cost outright. Other headings, such as "net price", only suggest it. */
 const EXPLICIT_COST_NAME_COUNT = 2;
+
+/** Choosing a column for a field discards the field's fixed value. */
+const unsetFixedValues: Partial<Record<PriceField, Partial<ColumnMapping>>> = {
+  category: { fixedCategory: null },
+  brand: { fixedBrand: '' },
+  unitType: { fixedUnitType: null },
+  includesOutdoor: { isPricedAsSets: false },
+};
 
 function findColumnIndex(headers: string[], field: PriceField): number | undefined {
   const names = listHeaderNames(field);
@@ -66,9 +74,11 @@ export function assignColumn(
   field: PriceField,
   index: number | undefined,
 ): ColumnMapping {
-  const columnIndexes = { ...mapping.columnIndexes, [field]: index };
-  if (field !== 'capacityW' || index === undefined) return { ...mapping, columnIndexes };
-  return { ...mapping, columnIndexes, capacityUnit: getHeaderCapacityUnit(headers[index] ?? '') };
+  const assigned = { ...mapping, columnIndexes: { ...mapping.columnIndexes, [field]: index } };
+  if (index === undefined) return assigned;
+  if (field === 'capacityW')
+    return { ...assigned, capacityUnit: getHeaderCapacityUnit(headers[index] ?? '') };
+  return { ...assigned, ...unsetFixedValues[field] };
 }
 
 export function assignTerm<Value>(terms: [string, Value][], text: string, value: Value): [string, Value][] {

@@ -44,40 +44,46 @@ function readText(bytes: Uint8Array): string {
   const text = ensureString(bytes);
   const start = text.slice(0, CHUNK_SIZE);
   if (start.includes('\0') || /^\s*(<[?!a-z]|\[?\s?\{)/i.test(start)) throw createRefusal('notCsv');
-  // Papa Parse accepts one kind of line end per file, and an edited file can mix them.
-  return text.replace(/\r\n?/g, '\n');
+  // A file that was edited or joined to another can mix line ends and hold further byte-order marks.
+  return text.replace(/\r\n?/g, '\n').replace(/\ufeff/g, '');
+}
+
+/**
+ * The complete rows in one chunk of `text` from `start`. Papa Parse copies all of its remaining input
+ * after each chunk, which is quadratic on Hermes, so it is given only enough to see that more follows.
+ */
+function parseChunk(text: string, start: number, delimiter: string): Papa.ParseResult<string[]> | undefined {
+  let firstResult: Papa.ParseResult<string[]> | undefined;
+  const chunk = (result: Papa.ParseResult<string[]>, parser: Papa.Parser): void => {
+    firstResult = result;
+    parser.abort();
+  };
+  const config = { delimiter, newline: '\n' as const, chunkSize: CHUNK_SIZE, chunk };
+  Papa.parse<string[]>(text.slice(start, start + 2 * CHUNK_SIZE), config);
+  return firstResult;
 }
 
 function* splitRows(text: string, delimiter: string): Task<TableRow[]> {
   const rows: TableRow[] = [];
-  const pausedParsers: Papa.Parser[] = [];
   let lineCount = 0;
-  let cursor = 0;
-
-  const handleChunk = ({ data, errors, meta }: Papa.ParseResult<string[]>, parser: Papa.Parser): void => {
-    // An error beyond `data` is in a row that the chunk cuts short, and the next chunk parses it again.
-    const errorIndex = errors.find((error) => error.row !== undefined && error.row < data.length)?.row;
-    if (errorIndex !== undefined) throw createUnclosedQuoteRefusal(lineCount + errorIndex + 1);
-    // No row of a price list fills a chunk, and each further chunk would parse that row again.
-    if (data.length === 0) {
+  for (let cursor = 0; cursor < text.length;) {
+    const result = parseChunk(text, cursor, delimiter);
+    // No row of a price list fills a chunk.
+    if (!result?.meta.cursor) {
       const hasQuote = text.slice(cursor, cursor + CHUNK_SIZE).includes('"');
       throw hasQuote ? createUnclosedQuoteRefusal(lineCount + 1) : createRefusal('notCsv');
     }
-    data.forEach((cells) => {
+    const { data, errors, meta } = result;
+    // An error beyond `data` is in a row that the chunk cuts short, and the next chunk parses it again.
+    const errorIndex = errors.find((error) => error.row !== undefined && error.row < data.length)?.row;
+    if (errorIndex !== undefined) throw createUnclosedQuoteRefusal(lineCount + errorIndex + 1);
+    for (const cells of data) {
       lineCount += 1;
       if (!cells.every(isBlankCell)) rows.push({ line: lineCount, cells });
-    });
+    }
     if (rows.length > MAX_ROW_COUNT + SAMPLE_ROW_COUNT) throw createRefusal('tooManyRows');
-    cursor = meta.cursor;
-    parser.pause();
-    pausedParsers.push(parser);
-  };
-
-  const config = { delimiter, newline: '\n' as const, chunkSize: CHUNK_SIZE, chunk: handleChunk };
-  Papa.parse<string[]>(text, config);
-  for (let parser = pausedParsers.pop(); parser; parser = pausedParsers.pop()) {
+    cursor += meta.cursor;
     yield cursor / text.length;
-    parser.resume();
   }
   return rows;
 }

@@ -32,7 +32,7 @@ const REMOVE_ROWS = 'Remove the ranges that you don’t sell, save it again and 
 const ASK_SUPPLIER = 'Ask your supplier for their price list as a spreadsheet, then save it as CSV.';
 
 const refusalTexts = {
-  workbook: ['This is an Excel workbook or another spreadsheet file', SAVE_AS_CSV],
+  workbook: ['This looks like an Excel workbook', SAVE_AS_CSV],
   pdf: ['This is a PDF', ASK_SUPPLIER],
   notCsv: ['This is not a CSV file', SAVE_AS_CSV],
   empty: ['This file is empty', 'Check that you saved the sheet with your prices on it.'],

@@ -104,7 +104,7 @@ export function MappingStep({
           )}
         </RowGroup>
       </Section>
-      <Section title="Equipment">
+      <Section title="Equipment" spacing="fields">
         <RowGroup>
           {equipmentFields.map(renderColumnRow)}
           {!isMapped('unitType') && (

@@ -11,10 +11,12 @@ import { ScreenHeader } from '../../../components/ScreenHeader';
 import { ScreenLayout } from '../../../components/ScreenLayout';
 import { Section } from '../../../components/Section';
 import { theme } from '../../../constants/theme';
+import { formatFieldValue } from '../../../domain/fieldSchemas';
 import { getCurrencySymbol } from '../../../domain/format';
 import { unitTypeLabels } from '../../../domain/labels';
 import type { LabourCoverage, PriceCoverage } from '../../../domain/prices/coverage';
 import { getLabourFormValues, labourSchema, listRateOptions } from '../../../domain/prices/linkForms';
+import type { PriceLinks } from '../../../domain/prices/types';
 import type { UnitType } from '../../../domain/survey/types';
 import { useCompany, useIsReadOnly } from '../../../store/context';
 import type { LinkCandidates } from '../../../store/priceStore';
@@ -27,6 +29,12 @@ interface LabourEditorProps {
   unitType: UnitType;
   coverage: PriceCoverage;
   candidates: LinkCandidates;
+}
+
+/** The hours that apply while the field is blank. */
+function getListHours({ items: [item], unitType }: LabourCoverage, links: PriceLinks): string {
+  const isFromList = item?.unit === 'hour' && !(unitType in links.labourHoursMilli);
+  return isFromList ? formatFieldValue(item.quantityMilli ?? null, 3) : '';
 }
 
 export function LabourEditor({ unitType, coverage, candidates }: LabourEditorProps): ReactElement {
@@ -58,7 +66,7 @@ export function LabourEditor({ unitType, coverage, candidates }: LabourEditorPro
 
   const getHint = (labour: LabourCoverage): string | undefined => {
     if (labour.unitType in links.labourHoursMilli) return undefined;
-    if (labour.isCovered) return 'Leave blank to use the labour in your price list.';
+    if (labour.isCovered) return 'Blank uses the labour in your price list.';
     return labour.isRequired ? undefined : 'Optional';
   };
 
@@ -74,61 +82,58 @@ export function LabourEditor({ unitType, coverage, candidates }: LabourEditorPro
       header={<ScreenHeader title="Labour" subtitle="Hours per unit × your hourly rate" />}
       footer={footer}
     >
-      <Section title="Hourly rate">
-        <View style={styles.fields}>
-          {rateOptions.length > 0 && (
-            <View role="radiogroup" aria-label="Hourly rate" style={styles.fields}>
-              {rateOptions.map((item) => (
-                <OptionCard
-                  key={item.sku}
-                  title={item.description}
-                  detail={item.sku}
-                  value={getPricing(item).sellingPrice}
-                  isSelected={rateSku.value === item.sku}
-                  isDisabled={isReadOnly}
-                  onPress={() => handleChooseRate(item.sku)}
-                />
-              ))}
+      <Section title="Hourly rate" spacing="fields">
+        {rateOptions.length > 0 && (
+          <View role="radiogroup" aria-label="Hourly rate" style={styles.options}>
+            {rateOptions.map((item) => (
               <OptionCard
-                title="My own rate"
-                isSelected={rateSku.value === ''}
+                key={item.sku}
+                title={item.description}
+                detail={item.sku}
+                value={getPricing(item).sellingPrice}
+                isSelected={rateSku.value === item.sku}
                 isDisabled={isReadOnly}
-                onPress={() => handleChooseRate('')}
+                onPress={() => handleChooseRate(item.sku)}
               />
-            </View>
-          )}
-          {rateSku.value === '' && (
-            <FormTextField
-              control={form.control}
-              name="typedRate"
-              label="Rate you charge per hour"
-              hint="Before tax. No mark-up is added."
-              prefix={getCurrencySymbol(currency)}
-              inputMode="decimal"
+            ))}
+            <OptionCard
+              title="My own rate"
+              isSelected={rateSku.value === ''}
+              isDisabled={isReadOnly}
+              onPress={() => handleChooseRate('')}
             />
-          )}
-        </View>
+          </View>
+        )}
+        {rateSku.value === '' && (
+          <FormTextField
+            control={form.control}
+            name="typedRate"
+            label="Rate you charge per hour"
+            hint="Before tax. No mark-up is added."
+            prefix={getCurrencySymbol(currency)}
+            inputMode="decimal"
+          />
+        )}
       </Section>
-      <Section title="Hours to install one unit">
-        <View style={styles.fields}>
-          {coverage.labour.map((labour) => (
-            <FormTextField
-              key={labour.unitType}
-              control={form.control}
-              name={labour.unitType}
-              label={unitTypeLabels[labour.unitType]}
-              hint={getHint(labour)}
-              unit="hours"
-              inputMode="decimal"
-              autoFocus={labour.unitType === unitType && rateSku.value !== '' && !labour.isCovered}
-            />
-          ))}
-        </View>
+      <Section title="Hours to install one unit" spacing="fields">
+        {coverage.labour.map((labour) => (
+          <FormTextField
+            key={labour.unitType}
+            control={form.control}
+            name={labour.unitType}
+            label={unitTypeLabels[labour.unitType]}
+            placeholder={getListHours(labour, links)}
+            hint={getHint(labour)}
+            unit="hours"
+            inputMode="decimal"
+            autoFocus={labour.unitType === unitType && rateSku.value !== '' && !labour.isCovered}
+          />
+        ))}
       </Section>
     </ScreenLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  fields: { gap: theme.spacing.md },
+  options: { gap: theme.spacing.md },
 });

@@ -112,8 +112,8 @@ export function LinkOverview({ coverage, suggestions, onEdit }: LinkOverviewProp
                 onPress={() => onEdit(suggestion.link)}
                 action={
                   <IconButton
-                    icon="check-circle-outline"
-                    color="success"
+                    icon="add-link"
+                    color="action"
                     label={`Confirm ${formatTarget(suggestion.link)}`}
                     isDisabled={isReadOnly}
                     onPress={() => handleConfirm([suggestion])}
