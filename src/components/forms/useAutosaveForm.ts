@@ -24,7 +24,10 @@ interface AutosaveFormOptions<Input, Output> {
   onSave: (changes: Partial<Output>) => void;
 }
 
-/** A form that saves each valid field as it is typed. An invalid field shows its error and is kept as a draft. */
+/**
+ * A form that saves each valid field as it is typed. An invalid field shows its error and is kept as a draft.
+ * Do not call it in a `memo` component, where React 19.2 does not refresh `useEffectEvent` callbacks.
+ */
 export function useAutosaveForm<Input extends FieldValues, Output>({
   draftKey,
   schema,
