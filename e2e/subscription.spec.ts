@@ -65,6 +65,8 @@ test('once expired, a stored PDF can be viewed and shared', async ({ page, app }
   await documents.getStoredRows('short_quote').click();
   await expect(documents.getPreview()).toContainText('£5,703.72');
   await documents.getButton('Share').click();
+  // The PDF is 30 days old by now.
+  await documents.getButton('Send anyway').click();
   expect((await app.waitForSharedFile()).mimeType).toBe('application/pdf');
 });
 
