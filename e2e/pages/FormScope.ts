@@ -19,8 +19,10 @@ export class FormScope {
     return this.fill(label, formatFieldValue(lengthMm, 3));
   }
 
-  async choose(label: string): Promise<void> {
-    const option = this.page.getByRole('radio', { name: label, exact: true });
+  /** `groupLabel` is needed where two groups have an option with `label`. */
+  async choose(label: string, groupLabel?: string): Promise<void> {
+    const scope = groupLabel ? this.page.getByRole('radiogroup', { name: groupLabel }) : this.page;
+    const option = scope.getByRole('radio', { name: label, exact: true });
     if (!(await option.isChecked())) await option.click();
   }
 

@@ -12,7 +12,7 @@ function areAllEqual(values: readonly unknown[]): boolean {
 export class SystemEditorPage extends FormScope {
   /** Fills in a new system, whose units already serve the rooms in order. */
   async enterSystem(system: System): Promise<void> {
-    await this.choose(systemTypeLabels[system.type]);
+    await this.choose(systemTypeLabels[system.type], 'System type');
     await this.choose(system.outdoorPosition);
     if (system.type === 'vrf') await this.enterTrunk(system);
     await this.enterUnits(system);
@@ -38,7 +38,7 @@ export class SystemEditorPage extends FormScope {
       indoorUnits.length > 1 && areAllEqual(indoorUnits.map(({ id, roomIds, ...rest }) => rest));
     for (const [index, unit] of (isRepeated ? indoorUnits.slice(0, 1) : indoorUnits).entries()) {
       if (index > 0) await this.press('Next unit');
-      if (type !== 'ducted') await this.choose(indoorUnitShortLabels[unit.unitType]);
+      if (type !== 'ducted') await this.choose(indoorUnitShortLabels[unit.unitType], 'Unit type');
       await this.enterMeasurements(unit);
     }
     if (isRepeated) await this.press('Apply to all');

@@ -31,7 +31,7 @@ function createFitting(centerY: number, size: number, radius: number): DiagramSh
   return { kind: 'rectangle', ...corner, width: size, height: size, radius, fill: 'ink' };
 }
 
-function createTrunkLabel(run: RunLabel, baselineY: number, prefix = ''): DiagramShape[] {
+function createTrunkLabel(run: RunLabel, baselineY: number, prefix: string): DiagramShape[] {
   const length = createLengthText(run, TRUNK_LABEL_X, baselineY, prefix);
   const sizeX = TRUNK_LABEL_X + Math.ceil(estimateTextWidth(length.text, titleFont)) + 6;
   return [length, createText(run.size, sizeX, baselineY, detailFont, 'muted')];
@@ -67,7 +67,7 @@ function layoutBranchSection(
   const labelLeft = TRUNK_X + 8;
   const boxX = Math.max(labelLeft + RUN_LABEL_WIDTH, Math.round(width * 0.42));
   const box = measureUnitBox(branch, width - boxX);
-  const top = branch.spacing ? TRUNK_LABEL_HEIGHT - ROW_GAP : 0;
+  const top = branch.spacing ? TRUNK_LABEL_HEIGHT : 0;
   const height = top + box.height + ROW_GAP;
   const centerY = top + (box.height + ROW_GAP) / 2;
   return {
@@ -76,7 +76,7 @@ function layoutBranchSection(
       createTrunk(isLast ? centerY + 1.5 : height),
       createPipe(`M${TRUNK_X} ${centerY}H${boxX}`),
       ...(hasJoint && !isLast ? [createFitting(centerY, 12, 6)] : []),
-      ...(branch.spacing ? createTrunkLabel(branch.spacing, 14) : []),
+      ...(branch.spacing ? createTrunkLabel(branch.spacing, 18, 'Trunk: ') : []),
       ...createBranchShapes(box, labelLeft, boxX, centerY),
     ],
   };

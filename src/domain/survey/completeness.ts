@@ -53,7 +53,7 @@ export function getUnservedRooms({ rooms, systems }: Survey): Room[] {
   return rooms.filter((room) => !servedIds.has(room.id));
 }
 
-export function hasElectrics({ electrics }: System): boolean {
+function hasElectrics({ electrics }: System): boolean {
   return electrics.supply.trim() !== '' && electrics.cableMm !== null;
 }
 

@@ -74,7 +74,7 @@ export function selectUnitRoom(system: System, unitId: string, roomId: string): 
 }
 
 /** Whether `unit` lacks the room or the route that a complete survey needs. */
-export function isUnitIncomplete(unit: IndoorUnit): boolean {
+function isUnitIncomplete(unit: IndoorUnit): boolean {
   return unit.roomIds.length === 0 || unit.routeLengthMm === null;
 }
 

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { Button } from '../../../components/Button';
 import { ScreenLayout } from '../../../components/ScreenLayout';
 import { Section } from '../../../components/Section';
+import { getSystemName } from '../../../domain/survey/descriptions';
 import { findById } from '../../../domain/survey/records';
 import { findNextIncompleteUnit } from '../../../domain/survey/units';
 import type { ScreenProps } from '../../../navigation/routes';
@@ -10,10 +11,10 @@ import { useIsReadOnly } from '../../../store/context';
 import { useVisit } from '../../../store/useVisit';
 import { PhotoStrip } from '../../photos/PhotoStrip';
 import { SystemChecksCard } from '../../quote/SystemChecksCard';
+import { EditorHeader } from '../EditorHeader';
 import { EditorNextStepButton } from '../NextStepButton';
 import { EditedSystemContext, useEditedSystemValue, useSystem, useSystemEditor } from './editedSystem';
 import { OutdoorUnitForm } from './OutdoorUnitForm';
-import { SystemEditorHeader } from './SystemEditorHeader';
 import { PipeworkSection, SystemTotalsCard } from './SystemResults';
 import { SystemTypeSection } from './SystemTypeSection';
 import { TrunkSection } from './TrunkSection';
@@ -37,6 +38,7 @@ function SystemFooter({ selectedUnitId, isStored, onSelect }: SystemFooterProps)
 function SystemEditor({ initialUnitId }: { initialUnitId: string | undefined }): ReactElement {
   const { systemId, getSystem } = useSystemEditor();
   const type = useSystem(({ system }) => system.type);
+  const name = useSystem(({ visit, system }) => getSystemName(system, visit.systems));
   const isStored = useVisit((visit) => findById(visit.systems, systemId) !== undefined);
   const isReadOnly = useIsReadOnly();
   const [selection, setSelection] = useState<UnitSelection>(() => ({
@@ -46,7 +48,7 @@ function SystemEditor({ initialUnitId }: { initialUnitId: string | undefined }):
 
   return (
     <ScreenLayout
-      header={<SystemEditorHeader />}
+      header={<EditorHeader kind="system" recordId={systemId} name={name} />}
       footer={
         !isReadOnly && (
           <SystemFooter selectedUnitId={selection.unitId} isStored={isStored} onSelect={setSelection} />
