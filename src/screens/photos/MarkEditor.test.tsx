@@ -106,7 +106,7 @@ describe('annotator', () => {
     const app = await openAnnotator();
     await chooseTool(app, 'Text');
     await drawOnCanvas([200, 100]);
-    fireEvent.changeText(screen.getByLabelText('Wording'), 'Unit h');
+    await app.user.type(screen.getByLabelText('Wording'), 'Unit h');
     await app.restart();
     await app.openPhotosTab();
     await app.pressButton('Whole site photo 1');
