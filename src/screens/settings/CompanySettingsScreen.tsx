@@ -70,6 +70,8 @@ export function CompanySettingsScreen({ navigation }: ScreenProps<'CompanySettin
           label="Registration numbers"
           hint="Such as your company, tax and F-gas numbers."
           autoCorrect={false}
+          multiline
+          minLineCount={2}
           maxLength={300}
         />
         <FormTextField control={control} name="footerText" label="Footer" multiline maxLength={500} />

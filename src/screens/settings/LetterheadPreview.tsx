@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
   rule: { height: 5 },
   row: { flexDirection: 'row', alignItems: 'center', gap: theme.spacing.md },
   column: { flex: 1 },
-  logo: { flex: 0.8, height: 52 },
+  logo: { flex: 0.55, height: 52 },
   contact: { fontSize: 12, lineHeight: 16 },
   body: { paddingTop: 10, borderTopWidth: 1, borderTopColor: theme.colors.border },
   lines: { gap: theme.spacing.xs },

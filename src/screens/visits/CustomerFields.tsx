@@ -18,6 +18,8 @@ export function CustomerFields({ control, focusesName }: CustomerFieldsProps): R
         name="customerName"
         label="Customer name"
         autoFocus={focusesName}
+        // Leaving a field that focused itself is no mistake, so a blank name is reported on submit only.
+        onBlur={undefined}
         {...nameInputProps}
       />
       <FormTextField

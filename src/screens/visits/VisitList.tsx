@@ -29,7 +29,7 @@ export function VisitList({ list, totals }: { list: VisitListState; totals: Sale
         ]}
       />
       <SearchField
-        label="Search name, address or phone"
+        label="Name, address or phone"
         value={filter.searchText}
         onChange={(searchText) => void updateFilter({ searchText })}
       />

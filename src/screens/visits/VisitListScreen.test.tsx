@@ -91,7 +91,7 @@ test('the summary shows the value awaiting a reply', async () => {
 
 test('a search without matches leads back to all visits', async () => {
   const { user } = await renderVisits({});
-  fireEvent.changeText(screen.getByLabelText('Search name, address or phone'), 'Zanzibar');
+  fireEvent.changeText(screen.getByLabelText('Name, address or phone'), 'Zanzibar');
   await user.press(await screen.findByText('Show all visits'));
   expect(await screen.findByText('Priya Raman')).toBeOnTheScreen();
 });
