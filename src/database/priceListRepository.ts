@@ -1,4 +1,5 @@
-import { and, gt, inArray, ne, sql, type SQL } from 'drizzle-orm';
+import { and, getTableColumns, gt, inArray, ne, sql, type SQL } from 'drizzle-orm';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { ColumnMapping } from '../domain/prices/import/mapping';
 import { isCalculatedItem } from '../domain/prices/itemRoles';
@@ -17,7 +18,7 @@ import { readValue, writeValue } from './keyValueRepository';
 import { priceErrors, priceItems } from './schema/prices';
 import { settings } from './schema/settings';
 
-/** Rows per statement. It bounds the time between two frames, and the number of SQL parameters. */
+/** Rows per statement. It bounds the time between two frames. */
 const BATCH_SIZE = 500;
 
 export interface PriceListState {
@@ -38,7 +39,19 @@ export async function readPriceListState(queries: Queries): Promise<PriceListSta
   };
 }
 
-function toRow(item: PriceItem, position: number): typeof priceItems.$inferInsert {
+/** Binds `rows` as one JSON parameter, since building a statement with thousands of parameters is slow. */
+async function insertRows<Table extends SQLiteTable>(
+  queries: Queries,
+  table: Table,
+  rows: Table['$inferSelect'][],
+): Promise<void> {
+  const values = Object.keys(getTableColumns(table)).map((name) => sql`value ->> ${name}`);
+  await queries
+    .insert(table)
+    .select(sql`SELECT ${sql.join(values, sql`, `)} FROM json_each(${JSON.stringify(rows)})`);
+}
+
+function toRow(item: PriceItem, position: number): typeof priceItems.$inferSelect {
   return {
     position,
     sku: item.sku,
@@ -62,11 +75,11 @@ export function replacePriceList(
     await queries.delete(priceItems);
     await queries.delete(priceErrors);
     for (let start = 0; start < errors.length; start += BATCH_SIZE) {
-      await queries.insert(priceErrors).values(errors.slice(start, start + BATCH_SIZE));
+      await insertRows(queries, priceErrors, errors.slice(start, start + BATCH_SIZE));
     }
     for (let start = 0; start < items.length; start += BATCH_SIZE) {
       const rows = items.slice(start, start + BATCH_SIZE).map((item, index) => toRow(item, start + index));
-      await queries.insert(priceItems).values(rows);
+      await insertRows(queries, priceItems, rows);
       onProgress?.((start + rows.length) / items.length);
     }
     const summary = { ...details, version: (previous?.version ?? 0) + 1, linksRevision: 0 };
