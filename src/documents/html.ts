@@ -17,9 +17,11 @@ function serializeValue(value: HtmlValue): string {
 
 /** Escapes every interpolated string, for element content and for quoted attribute values. */
 export function html(literals: TemplateStringsArray, ...values: HtmlValue[]): Html {
-  return {
-    markup: literals.map((literal, index) => literal + serializeValue(values[index] ?? null)).join(''),
-  };
+  let markup = literals[0] ?? '';
+  for (let index = 0; index < values.length; index++) {
+    markup += serializeValue(values[index] ?? null) + literals[index + 1];
+  }
+  return { markup };
 }
 
 /** Emits `markup` unescaped. Any text in it that a user entered must be escaped already. */

@@ -95,6 +95,12 @@ describe('every document', () => {
     expect(renderText(kind, signedHouse)).not.toContain('£');
   });
 
+  it('keeps an image URI inside its attribute', () => {
+    expect(renderHtml('visit_report', house, { mapUri: 'data:"><script>' })).toContain(
+      'src="data:%22><script>"',
+    );
+  });
+
   it('prints the company name in place of a missing logo', () => {
     const html = renderHtml('short_quote', house, { urisByPath: new Map() });
 

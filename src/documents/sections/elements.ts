@@ -1,4 +1,4 @@
-import { html, type Html, type HtmlValue } from '../html';
+import { html, trustMarkup, type Html, type HtmlValue } from '../html';
 
 /** A table or a row within these limits moves to the next page whole. A longer one is split. */
 const MAX_UNBROKEN_ROW_COUNT = 8;
@@ -21,6 +21,11 @@ export function renderUserText(text: string): Html {
 /** One paragraph for each text that is not blank. */
 export function renderParagraphs(texts: readonly string[]): Html[] {
   return texts.filter((text) => text.trim()).map((text) => html`<p>${renderUserText(text)}</p>`);
+}
+
+/** A data URI can be megabytes long, so only the one character that could end its attribute is escaped. */
+export function renderImage(uri: string, description: string): Html {
+  return html`<img src="${trustMarkup(uri.split('"').join('%22'))}" alt="${description}" />`;
 }
 
 export function renderSection(title: string, content: HtmlValue): Html {

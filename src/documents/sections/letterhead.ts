@@ -1,15 +1,13 @@
 import type { CompanyProfile } from '../../domain/company/types';
 import type { Customer } from '../../domain/visit/types';
 import { html, type Html } from '../html';
-import { renderFacts, renderParagraphs, renderUserText, type Fact } from './elements';
+import { renderFacts, renderImage, renderParagraphs, renderUserText, type Fact } from './elements';
 
 /** Without a logo, the company's name takes its place. */
 export function renderLetterhead(company: CompanyProfile, logoUri: string | undefined): Html {
   const contactLine = [company.phone, company.email].filter(Boolean).join(' · ');
   return html`<header class="letterhead row">
-    <div class="brand">
-      ${logoUri ? html`<img src="${logoUri}" alt="Company logo" />` : renderUserText(company.name)}
-    </div>
+    <div class="brand">${logoUri ? renderImage(logoUri, 'Company logo') : renderUserText(company.name)}</div>
     <div class="contact">
       ${logoUri ? html`<b class="company">${renderUserText(company.name)}</b>` : null}
       <div class="muted">${renderParagraphs([company.address, contactLine])}</div>

@@ -1,7 +1,7 @@
 import { MAP_CREDIT } from '../../domain/map/credit';
 import type { SiteLocation } from '../../domain/visit/types';
 import { html, type Html } from '../html';
-import { renderSection } from './elements';
+import { renderImage, renderSection } from './elements';
 
 /** Without `mapUri`, the coordinates stand alone. */
 export function renderLocation(location: SiteLocation, mapUri: string | null): Html {
@@ -16,7 +16,7 @@ export function renderLocation(location: SiteLocation, mapUri: string | null): H
     'Location',
     mapUri
       ? html`<div class="map row">
-          <img src="${mapUri}" alt="Area map" />
+          ${renderImage(mapUri, 'Area map')}
           <div>
             ${coordinates}
             <p class="small">This is an area map, and shows no streets. ${MAP_CREDIT}</p>

@@ -6,14 +6,14 @@ import type { Visit } from '../../domain/visit/types';
 import { html, type Html, type HtmlValue } from '../html';
 import type { DocumentImages } from '../types';
 import { renderCanvas } from './canvas';
-import { renderSection, renderUserText } from './elements';
+import { renderImage, renderSection, renderUserText } from './elements';
 
 /** The marks are vectors over the original, so they print sharply at any image size. */
 function renderPhoto(photo: Photo, title: string, images: DocumentImages): Html {
   const uri = images.urisByPath.get(photo.originalPath);
   const marks = photo.marks.length > 0 && renderCanvas(photo, getCanvasShapes(photo), 'Marks');
   const picture = uri
-    ? html`<img src="${uri}" alt="${photo.caption || title}" />${marks}`
+    ? [renderImage(uri, photo.caption || title), marks]
     : html`<p class="muted">Photo not available</p>`;
   return html`<figure>
     <div class="frame">${picture}</div>
