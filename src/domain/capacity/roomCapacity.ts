@@ -11,7 +11,7 @@ export const wattsPerCubicMetre: Record<RoomType, number> = {
 };
 
 export const LARGEST_STANDARD_SIZE_W = 12_500;
-export const standardSizesW = [2000, 2500, 3500, 5000, 6000, 7100, 10_000, LARGEST_STANDARD_SIZE_W];
+const standardSizesW = [2000, 2500, 3500, 5000, 6000, 7100, 10_000, LARGEST_STANDARD_SIZE_W];
 
 const CUBIC_MM_PER_TENTH_M3 = 100_000_000;
 const NON_STANDARD_STEP_W = 100;

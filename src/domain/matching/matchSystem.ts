@@ -9,7 +9,7 @@ import type { IndoorMatch, SystemMatch, UnitMatch } from './types';
 /** Price list SKU by `sourceKey`. */
 type Swaps = Readonly<Record<string, string>>;
 
-export function getIndoorSourceKey(indoorUnitId: string): string {
+function getIndoorSourceKey(indoorUnitId: string): string {
   return `indoor:${indoorUnitId}`;
 }
 

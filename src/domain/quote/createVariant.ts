@@ -3,7 +3,7 @@ import { snapshotCalculatedLines } from './lineChanges';
 import type { PriceCatalog } from './priceCatalog';
 import type { QuoteVariant, VariantEdits } from './types';
 
-export const emptyVariantEdits: VariantEdits = {
+const emptyVariantEdits: VariantEdits = {
   swaps: {},
   lines: {},
   customLines: [],

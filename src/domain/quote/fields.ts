@@ -13,15 +13,13 @@ import { priceUnits } from '../prices/types';
 import { getLineInput } from './lineEdits';
 import type { CustomLine, QuoteLine, QuoteVariant } from './types';
 
-export const MAX_DESCRIPTION_LENGTH = 2000;
-
 const quantityRange: DecimalRange = { decimalCount: 3, min: 1, max: 99_999 * MILLI };
 const moneyRange: DecimalRange = { decimalCount: 2, min: 0, max: 999_999_900 };
 const percentRange: DecimalRange = { decimalCount: 3, min: 0, max: HUNDRED_PERCENT, suffix: '%' };
 
 const description = z.string().trim().min(1, 'Enter a description');
 const quantityMilli = createDecimalSchema(quantityRange);
-const money = createDecimalSchema(moneyRange);
+const money = z.string().trim().min(1, 'Enter an amount').pipe(createDecimalSchema(moneyRange));
 const optionalMoney = createOptionalDecimalSchema(moneyRange);
 
 export const overrideSchema = z.object({ quantityMilli: createDecimalSchema({ ...quantityRange, min: 0 }) });

@@ -1,14 +1,11 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
-import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
 import { FieldRow } from '../../components/forms/FieldRow';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { useDraftForm } from '../../components/forms/useDraftForm';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Sheet } from '../../components/Sheet';
-import { getCurrencySymbol } from '../../domain/format';
 import {
   createExtraMaterial,
   removeExtraMaterial,
@@ -16,14 +13,11 @@ import {
 } from '../../domain/materials/materialEdits';
 import type { ExtraMaterial } from '../../domain/materials/types';
 import type { PriceItem } from '../../domain/prices/types';
-import {
-  extraMaterialSchema,
-  getExtraMaterialFields,
-  MAX_DESCRIPTION_LENGTH,
-} from '../../domain/quote/fields';
+import { extraMaterialSchema, getExtraMaterialFields } from '../../domain/quote/fields';
 import { useCompany, useFeedback, useIsReadOnly, useServices } from '../../store/context';
 import { useEditVisit, useVisitId } from '../../store/useVisit';
-import { quantityFieldUnits, unitOptions } from '../quote/unitLabels';
+import { descriptionProps, getMoneyProps, getQuantityProps, unitOptions } from '../quote/lineFieldProps';
+import { SaveOrRemoveButtons } from '../quote/SaveOrRemoveButtons';
 
 interface ExtraMaterialSheetProps {
   /** The material to edit. Without it the sheet adds one, from `item` or by hand. */
@@ -75,40 +69,29 @@ export function ExtraMaterialSheet({ extra, item, onSaved, onClose }: ExtraMater
       onClose={onClose}
       footer={
         !isReadOnly && (
-          <ButtonRow>
-            {extra && <Button label="Remove" variant="outlined" onPress={() => handleRemove(extra)} />}
-            <Button
-              label={extra ? 'Save' : 'Add to materials'}
-              isBusy={form.formState.isSubmitting}
-              onPress={() => void handleSave()}
-            />
-          </ButtonRow>
+          <SaveOrRemoveButtons
+            addLabel="Add to materials"
+            isSaving={form.formState.isSubmitting}
+            onSave={handleSave}
+            onRemove={extra && (() => handleRemove(extra))}
+          />
         )
       }
     >
       <FormTextField
         control={control}
         name="description"
-        label="Description"
         placeholder="Condenser guard"
-        maxLength={MAX_DESCRIPTION_LENGTH}
+        {...descriptionProps}
       />
       <FieldRow>
-        <FormTextField
-          control={control}
-          name="quantityMilli"
-          label="Quantity"
-          unit={quantityFieldUnits[unit.value]}
-          inputMode="decimal"
-        />
+        <FormTextField control={control} name="quantityMilli" {...getQuantityProps(unit.value)} />
         {sku === null && (
           <FormTextField
             control={control}
             name="costMinor"
-            label="Unit cost"
-            prefix={getCurrencySymbol(currency)}
+            {...getMoneyProps('Unit cost', currency)}
             hint="Your mark-up is added"
-            inputMode="decimal"
           />
         )}
       </FieldRow>

@@ -11,7 +11,7 @@ import { getMovedQuantityMilli, overrideMaterial } from '../../domain/materials/
 import type { MaterialEdits, MaterialLine } from '../../domain/materials/types';
 import { overrideSchema } from '../../domain/quote/fields';
 import { useEditVisit, useVisitId } from '../../store/useVisit';
-import { quantityFieldUnits } from '../quote/unitLabels';
+import { getQuantityProps } from '../quote/lineFieldProps';
 import { Workings } from '../quote/Workings';
 
 interface OverrideSheetProps {
@@ -53,10 +53,8 @@ export function OverrideSheet({ line, edits, onClose }: OverrideSheetProps): Rea
       <FormTextField
         control={control}
         name="quantityMilli"
-        label="Quantity"
-        unit={quantityFieldUnits[line.unit]}
+        {...getQuantityProps(line.unit)}
         hint="Used in every brand’s quote"
-        inputMode="decimal"
       />
       <Workings steps={[line.detail, ...line.workings]} />
     </Sheet>

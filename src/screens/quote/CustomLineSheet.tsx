@@ -1,21 +1,19 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
-import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
 import type { ChoiceOption } from '../../components/ChipGroup';
 import { FieldRow } from '../../components/forms/FieldRow';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { useDraftForm } from '../../components/forms/useDraftForm';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Sheet } from '../../components/Sheet';
-import { getCurrencySymbol } from '../../domain/format';
-import { customLineSchema, getCustomLineFields, MAX_DESCRIPTION_LENGTH } from '../../domain/quote/fields';
+import { customLineSchema, getCustomLineFields } from '../../domain/quote/fields';
 import { findCustomLine, removeCustomLine, saveCustomLine } from '../../domain/quote/lineEdits';
 import type { CustomLine, QuoteVariant } from '../../domain/quote/types';
 import { useFeedback, useIsReadOnly, useServices } from '../../store/context';
 import { useVisitId } from '../../store/useVisit';
-import { quantityFieldUnits, unitOptions } from './unitLabels';
+import { descriptionProps, getMoneyProps, getQuantityProps, unitOptions } from './lineFieldProps';
+import { SaveOrRemoveButtons } from './SaveOrRemoveButtons';
 import { useEditVariant } from './useVariant';
 
 const signOptions: ChoiceOption<'charge' | 'credit'>[] = [
@@ -70,39 +68,28 @@ export function CustomLineSheet({ variant, sourceKey, onClose }: CustomLineSheet
       onClose={onClose}
       footer={
         !isReadOnly && (
-          <ButtonRow>
-            {line && <Button label="Remove" variant="outlined" onPress={() => handleRemove(line)} />}
-            <Button
-              label={line ? 'Save' : 'Add to quote'}
-              isBusy={form.formState.isSubmitting}
-              onPress={() => void handleSave()}
-            />
-          </ButtonRow>
+          <SaveOrRemoveButtons
+            addLabel="Add to quote"
+            isSaving={form.formState.isSubmitting}
+            onSave={handleSave}
+            onRemove={line && (() => handleRemove(line))}
+          />
         )
       }
     >
       <FormTextField
         control={control}
         name="description"
-        label="Description"
         placeholder="Scaffold tower hire"
-        maxLength={MAX_DESCRIPTION_LENGTH}
+        {...descriptionProps}
       />
       <FieldRow>
-        <FormTextField
-          control={control}
-          name="quantityMilli"
-          label="Quantity"
-          unit={quantityFieldUnits[unit.value]}
-          inputMode="decimal"
-        />
+        <FormTextField control={control} name="quantityMilli" {...getQuantityProps(unit.value)} />
         <FormTextField
           control={control}
           name="unitPriceMinor"
-          label="Unit price"
-          prefix={getCurrencySymbol(variant.currency)}
+          {...getMoneyProps('Unit price', variant.currency)}
           hint={`Before ${variant.taxName}`}
-          inputMode="decimal"
         />
       </FieldRow>
       <SegmentedControl

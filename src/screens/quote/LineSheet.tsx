@@ -8,15 +8,9 @@ import { FieldRow } from '../../components/forms/FieldRow';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { useAutosaveForm } from '../../components/forms/useAutosaveForm';
 import { Sheet } from '../../components/Sheet';
-import { getCurrencySymbol } from '../../domain/format';
 import type { LinkTarget } from '../../domain/prices/types';
 import { describeMovedEdit, explainPrice, formatLineTotal } from '../../domain/quote/describeLines';
-import {
-  getLineFields,
-  MAX_DESCRIPTION_LENGTH,
-  pricedLineSchema,
-  unpricedLineSchema,
-} from '../../domain/quote/fields';
+import { getLineFields, pricedLineSchema, unpricedLineSchema } from '../../domain/quote/fields';
 import {
   confirmLineEdit,
   editLine,
@@ -28,7 +22,7 @@ import {
 import type { QuoteLine, QuoteVariant } from '../../domain/quote/types';
 import { useFeedback, useIsReadOnly } from '../../store/context';
 import { useVisitId } from '../../store/useVisit';
-import { quantityFieldUnits } from './unitLabels';
+import { descriptionProps, getMoneyProps, getQuantityProps } from './lineFieldProps';
 import { useEditVariant, type VariantEdit } from './useVariant';
 import { Workings } from './Workings';
 
@@ -89,27 +83,10 @@ export function LineSheet({ variant, line, onLinkPrice, onClose }: LineSheetProp
           onPress={() => editVariant((current) => confirmLineEdit(current, line))}
         />
       )}
-      <FormTextField
-        control={control}
-        name="description"
-        label="Description"
-        maxLength={MAX_DESCRIPTION_LENGTH}
-      />
+      <FormTextField control={control} name="description" {...descriptionProps} />
       <FieldRow>
-        <FormTextField
-          control={control}
-          name="quantityMilli"
-          label="Quantity"
-          unit={quantityFieldUnits[line.unit]}
-          inputMode="decimal"
-        />
-        <FormTextField
-          control={control}
-          name="unitPriceMinor"
-          label="Unit price"
-          prefix={getCurrencySymbol(currency)}
-          inputMode="decimal"
-        />
+        <FormTextField control={control} name="quantityMilli" {...getQuantityProps(line.unit)} />
+        <FormTextField control={control} name="unitPriceMinor" {...getMoneyProps('Unit price', currency)} />
       </FieldRow>
       {!isReadOnly && (
         <ChipRow label="Line actions">

@@ -76,7 +76,7 @@ function BrandConnections({ systemId }: { systemId: string }): ReactElement | nu
 
 /**
  * The port and ratio checks of a multi-split or VRF system, for the visit's brands, or for the last
- * quote's brands until it has any. It renders nothing for other systems.
+ * quote's brands until it has a variant. It renders nothing for other systems.
  */
 export function SystemChecksCard({ systemId }: { systemId: string }): ReactElement | null {
   const systemType = useVisit((visit) => findById(visit.systems, systemId)?.type);
