@@ -5,21 +5,21 @@ import { LoadingView } from '../../components/LoadingView';
 import { MessageView } from '../../components/MessageView';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenLayout } from '../../components/ScreenLayout';
-import type { LoadState } from './useLoadedValue';
+import type { ListQuery } from '../prices/useListQuery';
 
 /** A screen whose prices are loading, or failed to load. */
 export function PendingPricesView({
   title,
-  state,
+  query,
 }: {
   title: string;
-  state: LoadState<unknown>;
+  query: ListQuery<unknown>;
 }): ReactElement {
   return (
     <ScreenLayout header={<ScreenHeader title={title} leading="close" />}>
-      {state.status === 'failed' ? (
-        <MessageView illustration="error" title="The prices did not load" message={state.message}>
-          <Button label="Try again" onPress={state.retry} />
+      {query.errorMessage !== null ? (
+        <MessageView illustration="error" title="The prices did not load" message={query.errorMessage}>
+          <Button label="Try again" onPress={query.retry} />
         </MessageView>
       ) : (
         <LoadingView label="Loading the prices" />

@@ -5,10 +5,10 @@ import { getSwapOptions } from '../../domain/quote/swapCandidates';
 import type { ScreenProps } from '../../navigation/routes';
 import { useStores } from '../../store/context';
 import { useVisit } from '../../store/useVisit';
+import { useListQuery } from '../prices/useListQuery';
 import { MissingRecordView } from './MissingRecordView';
 import { PendingPricesView } from './PendingPricesView';
 import { SwapChoices } from './SwapChoices';
-import { useLoadedValue } from './useLoadedValue';
 import { useVariant } from './useVariant';
 
 const TITLE = 'Choose the unit';
@@ -18,7 +18,7 @@ export function SwapUnitScreen({ route }: ScreenProps<'SwapUnit'>): ReactElement
   const { catalogs, visits } = useStores();
   const visit = useVisit((current) => current);
   const variant = useVariant(variantId);
-  const loadState = useLoadedValue(
+  const query = useListQuery(
     useCallback(() => visits.getState().loadVisitCatalogs(visitId), [visits, visitId]),
   );
   const catalog = useStore(catalogs, (state) => variant && state.catalogs.get(variant.priceBookId));
@@ -27,7 +27,7 @@ export function SwapUnitScreen({ route }: ScreenProps<'SwapUnit'>): ReactElement
     [visit, variant, catalog, sourceKey],
   );
 
-  if (variant && !catalog) return <PendingPricesView title={TITLE} state={loadState} />;
+  if (variant && !catalog) return <PendingPricesView title={TITLE} query={query} />;
   if (!variant || !catalog || !options) return <MissingRecordView title={TITLE} />;
   return <SwapChoices visit={visit} variant={variant} catalog={catalog} options={options} />;
 }

@@ -13,8 +13,8 @@ import { findById } from '../../domain/survey/records';
 import { allowsSeveralUnits } from '../../domain/survey/systems';
 import { useCompany, useStores } from '../../store/context';
 import { useVisit } from '../../store/useVisit';
+import { useListQuery } from '../prices/useListQuery';
 import { LimitGauge } from './LimitGauges';
-import { useLoadedValue } from './useLoadedValue';
 import { usePriceList } from './useVariant';
 
 function BrandConnections({ systemId }: { systemId: string }): ReactElement | null {
@@ -24,27 +24,27 @@ function BrandConnections({ systemId }: { systemId: string }): ReactElement | nu
   const rememberedBrands = useCompany((state) => state.preferences.brands);
   const loadedCatalogs = useStore(catalogs, (state) => state.catalogs);
   const hasVariants = visit.variants.length > 0;
-  const suggested = useLoadedValue(
+  const suggested = useListQuery(
     useCallback(() => {
       const brands = hasVariants ? [] : suggestBrands(listBrands ?? [], rememberedBrands);
       return Promise.all(brands.map(quotes.loadCurrentCatalog));
     }, [hasVariants, listBrands, quotes, rememberedBrands]),
   );
 
-  if (suggested.status === 'loading') return null;
-  if (suggested.status === 'failed') {
+  if (suggested.errorMessage !== null) {
     return (
       <Banner
         tone="red"
         title="The brand checks did not load"
-        message={suggested.message}
+        message={suggested.errorMessage}
         actionLabel="Try again"
         onPress={suggested.retry}
       />
     );
   }
+  if (!suggested.data) return null;
   const variantCatalogs = visit.variants.flatMap((variant) => loadedCatalogs.get(variant.priceBookId) ?? []);
-  const connections = checkConnections(visit, systemId, hasVariants ? variantCatalogs : suggested.value);
+  const connections = checkConnections(visit, systemId, hasVariants ? variantCatalogs : suggested.data);
   if (connections.length === 0) {
     return (
       <Banner

@@ -18,9 +18,9 @@ import { previewPriceUpdate, type CurrentPrices } from '../../domain/quote/updat
 import type { ScreenProps } from '../../navigation/routes';
 import { useIsReadOnly, useStores } from '../../store/context';
 import { useVisit, useVisitId } from '../../store/useVisit';
+import { useListQuery } from '../prices/useListQuery';
 import { MissingRecordView } from './MissingRecordView';
 import { PendingPricesView } from './PendingPricesView';
-import { useLoadedValue } from './useLoadedValue';
 import { useVariant } from './useVariant';
 
 const TITLE = 'Update prices';
@@ -107,11 +107,11 @@ function PriceUpdate({ variant }: { variant: QuoteVariant }): ReactElement {
   const visitId = useVisitId();
   const { quotes } = useStores();
   const { brand } = variant;
-  const state = useLoadedValue(
+  const query = useListQuery(
     useCallback(() => quotes.loadCurrentPrices(visitId, brand), [quotes, visitId, brand]),
   );
-  if (state.status !== 'loaded') return <PendingPricesView title={TITLE} state={state} />;
-  return <PriceUpdatePreview variant={variant} prices={state.value} />;
+  if (!query.data) return <PendingPricesView title={TITLE} query={query} />;
+  return <PriceUpdatePreview variant={variant} prices={query.data} />;
 }
 
 export function UpdatePricesScreen({ route }: ScreenProps<'UpdatePrices'>): ReactElement {
