@@ -13,7 +13,7 @@ export async function readCollection<Item>(
     .from(table)
     .where(eq(table.visitId, visitId))
     .orderBy(table.position);
-  return rows.map((row) => row.item as Item);
+  return rows.map((row) => row.item);
 }
 
 /** Writes the difference between `savedItems` and `items`. Items are immutable, so identity shows a change. */

@@ -68,8 +68,8 @@ export async function createStores(environment: Environment): Promise<Stores> {
   return {
     ...core,
     prices,
-    visitList: await createVisitListStore(dependencies),
-    quotes: await createQuoteStore({ ...dependencies, prices }),
+    visitList: createVisitListStore(dependencies),
+    quotes: createQuoteStore({ ...dependencies, prices }),
     photos: await createPhotoStore(dependencies),
     documents: await createDocumentStore(dependencies),
     backup: await createBackupStore(dependencies),

@@ -118,6 +118,57 @@ describe('acceptance', () => {
   });
 });
 
+describe('after the second option is accepted', () => {
+  async function setUpAcceptedOption() {
+    const context = await setUpQuote({ edit: (visit) => ({ ...visit, includesOptions: true }) });
+    await context.sales.acceptQuote(context.visitId, context.getVisit().variants[1].id, null);
+    return context;
+  }
+
+  const renameRooms = (visit) => ({
+    ...visit,
+    rooms: visit.rooms.map((room) => ({ ...room, name: 'Loft' })),
+  });
+
+  it('offers that variant', async () => {
+    const { getVisit } = await setUpAcceptedOption();
+    expect(getVisit().variants.find((variant) => variant.isOffered).brand).toBe('Kaldera');
+  });
+
+  it('prints that variant first', async () => {
+    const { sales, visitId } = await setUpAcceptedOption();
+    expect((await sales.prepareQuotation(visitId)).variants[0].brand).toBe('Kaldera');
+  });
+
+  it.each([
+    ['a room is renamed', renameRooms],
+    ['options are switched off', (visit) => ({ ...visit, includesOptions: false })],
+    ['the other variant is removed', (visit) => ({ ...visit, variants: visit.variants.slice(1) })],
+  ])('stays accepted when %s', async (_, edit) => {
+    const { getVisit, editVisit } = await setUpAcceptedOption();
+    await editVisit(edit);
+    expect(summarizeVisit(getVisit())).toMatchObject({ status: 'accepted', minTotalMinor: KALDERA_TOTAL });
+  });
+
+  it('starts the next revision with that variant when its price changes', async () => {
+    const { sales, visitId, editVisit } = await setUpAcceptedOption();
+    await editVisit((visit) => ({
+      ...visit,
+      variants: visit.variants.map((variant) => ({ ...variant, taxRateMilliPercent: 0 })),
+    }));
+    expect(await sales.prepareQuotation(visitId)).toMatchObject({
+      revisionNumber: 2,
+      variants: [{ brand: 'Kaldera' }, { brand: 'Norvane' }],
+    });
+  });
+
+  it('can still be marked as declined', async () => {
+    const { sales, visitId, getVisit } = await setUpAcceptedOption();
+    await sales.declineQuote(visitId);
+    expect(summarizeVisit(getVisit()).status).toBe('declined');
+  });
+});
+
 describe('status', () => {
   it.each([
     ['draft', { example: undefined, brands: [], stage: undefined }],

@@ -36,52 +36,75 @@ function getOffer(visit: Visit): Offer {
   return { customer, rooms, systems, includesOptions, variants: listOptions(visit.variants) };
 }
 
-/** The part of an offer that the customer reads. A change to it starts the next revision. */
+function getFigures(variant: QuoteVariant): unknown {
+  const { brand, currency, taxName, taxRateMilliPercent, depositMilliPercent, result } = variant;
+  const lines = result.lines.map((line) => [
+    line.sku,
+    line.description,
+    line.quantityMilli,
+    line.unitPriceMinor,
+  ]);
+  return [
+    brand,
+    currency,
+    taxName,
+    taxRateMilliPercent,
+    depositMilliPercent,
+    result.isComplete,
+    result.totals,
+    lines,
+  ];
+}
+
+/** The part of an offer that the customer reads. */
 function getPrintedContent(offer: Offer): unknown {
   const printedVariants = offer.includesOptions ? offer.variants : offer.variants.slice(0, 1);
   return {
     customerName: offer.customer.customerName,
     siteAddress: offer.customer.siteAddress,
     variants: printedVariants.map((variant) => ({
-      brand: variant.brand,
-      settings: [variant.currency, variant.taxName, variant.taxRateMilliPercent, variant.depositMilliPercent],
-      isComplete: variant.result.isComplete,
-      totals: variant.result.totals,
-      lines: variant.result.lines.map((line) => [
-        line.sku,
-        line.description,
-        line.quantityMilli,
-        line.unitPriceMinor,
-      ]),
-      rooms: listRoomEquipment(offer, variant).map((row) => row.location),
+      figures: getFigures(variant),
+      locations: listRoomEquipment(offer, variant).map((row) => row.location),
     })),
   };
 }
 
-/** The latest frozen revision, provided that nothing the customer reads has changed since. */
+/**
+ * The latest frozen revision, provided that nothing the customer reads has changed since. An acceptance
+ * ends only when the accepted figures change, so renaming a room or removing another brand keeps it.
+ */
 export function getCurrentRevision(visit: Visit): QuoteRevision | null {
   const latest = visit.revisions[visit.revisions.length - 1];
-  if (!latest || latest.isSuperseded) return null;
-  return dequal(getPrintedContent(latest.quotation), getPrintedContent(getOffer(visit))) ? latest : null;
+  const quoted = getQuotedVariant(visit.variants);
+  if (!latest || latest.isSuperseded || !quoted) return null;
+  const accepted = getAcceptedVariant(latest);
+  const isUnchanged = accepted
+    ? dequal(getFigures(accepted), getFigures(quoted))
+    : dequal(getPrintedContent(latest.quotation), getPrintedContent(getOffer(visit)));
+  return isUnchanged ? latest : null;
 }
 
 export function getRevisionNumber(visit: Visit): number {
   return getCurrentRevision(visit)?.quotation.revisionNumber ?? visit.revisions.length + 1;
 }
 
-/** What a document prints now. `null` until the visit has a variant and a quote number. */
+/** What a document prints now, with an accepted variant first. `null` until the visit has a variant and a quote number. */
 export function getQuotation(visit: Visit, company: CompanyProfile, today: string): Quotation | null {
   if (visit.quoteNumber === null || visit.variants.length === 0) return null;
-  return (
-    getCurrentRevision(visit)?.quotation ?? {
-      ...getOffer(visit),
-      quoteNumber: visit.quoteNumber,
-      revisionNumber: visit.revisions.length + 1,
-      issueDate: today,
-      validUntil: addDaysToIsoDate(today, company.validityDays),
-      company,
-    }
-  );
+  const revision = getCurrentRevision(visit);
+  if (revision) {
+    const first = getRevisionVariant(revision);
+    const others = revision.quotation.variants.filter((variant) => variant !== first);
+    return { ...revision.quotation, variants: [first, ...others] };
+  }
+  return {
+    ...getOffer(visit),
+    quoteNumber: visit.quoteNumber,
+    revisionNumber: visit.revisions.length + 1,
+    issueDate: today,
+    validUntil: addDaysToIsoDate(today, company.validityDays),
+    company,
+  };
 }
 
 /** The variant that the customer accepted in the current revision, as it was frozen. */

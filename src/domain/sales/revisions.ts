@@ -1,11 +1,15 @@
 import { updateById } from '../collections';
 import { formatMoney } from '../format';
 import type { QuoteVariant } from '../quote/types';
+import { offerVariant } from '../quote/variants';
 import type { IdGenerator, Visit } from '../visit/types';
-import { getCurrentRevision } from './quotation';
+import { getCurrentRevision, getRevisionVariant } from './quotation';
 import type { Quotation, QuoteDecision, QuoteRevision, VisitEvent } from './types';
 
-/** Freezes `quotation` as a revision if it is not one yet, and applies `changes` to that revision. */
+/**
+ * Freezes `quotation` as a revision if it is not one yet, and applies `changes` to that revision. Its quoted or
+ * accepted variant becomes the offered one, so that Home, the Quote tab and the documents agree.
+ */
 function freezeRevision(
   visit: Visit,
   quotation: Quotation,
@@ -15,13 +19,14 @@ function freezeRevision(
   const frozen = visit.revisions.find(
     (revision) => revision.quotation.revisionNumber === quotation.revisionNumber,
   );
+  const revision: QuoteRevision = {
+    ...(frozen ?? { id: createId(), quotation, sentAt: null, decision: null, isSuperseded: false }),
+    ...changes,
+  };
   const revisions = frozen
-    ? updateById(visit.revisions, frozen.id, (revision) => ({ ...revision, ...changes }))
-    : [
-        ...visit.revisions,
-        { id: createId(), quotation, sentAt: null, decision: null, isSuperseded: false, ...changes },
-      ];
-  return { ...visit, revisions };
+    ? updateById(visit.revisions, frozen.id, () => revision)
+    : [...visit.revisions, revision];
+  return offerVariant({ ...visit, revisions }, getRevisionVariant(revision).id);
 }
 
 function addEvent(visit: Visit, event: Omit<VisitEvent, 'id'>, createId: IdGenerator): Visit {

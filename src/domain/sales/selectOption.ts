@@ -7,8 +7,10 @@ import { getCurrentRevision } from './quotation';
  * accepted as it was sent. Any other variant becomes the offered one, which starts the next revision.
  */
 export function selectOption(visit: Visit, variantId: string): Visit {
-  const quotation = getCurrentRevision(visit)?.quotation;
-  if (quotation?.includesOptions && quotation.variants.some((variant) => variant.id === variantId))
-    return visit;
-  return offerVariant(visit, variantId);
+  const revision = getCurrentRevision(visit);
+  const isOpenOption =
+    revision?.quotation.includesOptions &&
+    revision.decision?.kind !== 'accepted' &&
+    revision.quotation.variants.some((variant) => variant.id === variantId);
+  return isOpenOption ? visit : offerVariant(visit, variantId);
 }
