@@ -62,12 +62,14 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactElemen
         icon="backup"
         label="Make a backup"
         isBusy={isRunning && action === 'backup'}
+        isDisabled={isRunning && action !== 'backup'}
         onPress={() => runTask(handleBackup)}
       />
       <Button
         variant="outlined"
         label="Restore from a backup"
         isBusy={isRunning && action === 'restore'}
+        isDisabled={isRunning && action !== 'restore'}
         onPress={() => runTask(handleRestore)}
       />
     </>

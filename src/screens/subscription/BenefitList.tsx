@@ -5,7 +5,7 @@ import { Text } from '../../components/Text';
 import { theme } from '../../constants/theme';
 
 const benefits = [
-  'Unlimited surveys, materials and quotes',
+  'Unlimited surveys and quotes',
   'Your logo on every PDF',
   'Works with no signal',
   'We never receive your data',
