@@ -120,7 +120,7 @@ export function UnitForm({ unit, focusesRoute }: { unit: IndoorUnit; focusesRout
           control={control}
           name="accessNote"
           label="Access restriction"
-          placeholder="Such as a loft hatch or scaffold"
+          placeholder="Loft hatch, scaffold"
           maxLength={300}
         />
       </View>
