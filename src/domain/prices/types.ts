@@ -111,6 +111,8 @@ export type PriceSource =
 
 export interface MaterialLink extends MaterialTarget {
   source: PriceSource;
+  /** The normalized equipment brand that the linked row belongs to. Each brand can have its own link. */
+  brandKey?: string;
 }
 
 /** The installer's additions to the price list. They refer to rows by SKU, so they outlive an import. */
@@ -123,9 +125,19 @@ export interface PriceLinks {
 
 export const emptyPriceLinks: PriceLinks = { materials: [], labourRate: null, labourHoursMilli: {} };
 
+/** How the supplier sells a linked row that is quoted in another unit. */
+export interface SupplierPack {
+  unit: PriceUnit;
+  /** The quoted quantity in one `unit`: 30,000 for a 30 m coil, 500 for a metre of 2 m trunking. */
+  contentMilli: number;
+}
+
 export interface PriceBookItem extends PriceItem {
   /** The installer linked this row to its `materialKey`, so it takes precedence over other rows. */
   isLinked?: boolean;
+  /** The installer typed the price or hours, so `sku` is no supplier's code and must not be shown. */
+  hasInternalSku?: boolean;
+  pack?: SupplierPack;
 }
 
 /**
