@@ -1,5 +1,6 @@
 import { groupBy } from '../domain/collections';
-import { sumBy } from '../domain/numbers';
+import { MILLI, scaleRounded, sumBy } from '../domain/numbers';
+import type { SupplierPack } from '../domain/prices/types';
 import type { QuoteLine, QuoteVariant } from '../domain/quote/types';
 
 export type OrderItem = Pick<QuoteLine, 'kind' | 'sku' | 'description' | 'unit' | 'quantityMilli'>;
@@ -10,13 +11,23 @@ function isSupplied({ kind, sku, unit }: QuoteLine): boolean {
   return kind !== 'labour' && kind !== 'extra_pipe';
 }
 
-/** The goods of `variant`, with the quantities of one SKU added together. */
+/** Converts a quoted quantity to what the supplier sells: metres, or whole coils and drums. */
+function convertToPack(quantityMilli: number, { unit, contentMilli }: SupplierPack): number {
+  if (unit === 'm') return scaleRounded(quantityMilli, MILLI, contentMilli);
+  return Math.ceil(quantityMilli / contentMilli) * MILLI;
+}
+
+/** The goods of `variant` in the supplier's units, with the quantities of one SKU added together. */
 export function listOrderItems(variant: QuoteVariant): OrderItem[] {
   const suppliedLines = variant.result.lines.filter((line) => isSupplied(line) && line.quantityMilli > 0);
-  const linesBySku = groupBy(suppliedLines, (line) => line.sku ?? line.sourceKey);
+  const linesBySku = groupBy(suppliedLines, (line) =>
+    JSON.stringify([line.sku ?? line.sourceKey, line.pack]),
+  );
   return [...linesBySku.values()].flatMap((lines) => {
     if (!lines[0]) return [];
-    const { kind, sku, description, unit } = lines[0];
-    return { kind, sku, description, unit, quantityMilli: sumBy(lines, (line) => line.quantityMilli) };
+    const { kind, sku, description, unit, pack } = lines[0];
+    const quotedMilli = sumBy(lines, (line) => line.quantityMilli);
+    const quantityMilli = pack ? convertToPack(quotedMilli, pack) : quotedMilli;
+    return { kind, sku, description, unit: pack?.unit ?? unit, quantityMilli };
   });
 }

@@ -110,7 +110,7 @@ export async function createPriceStore(dependencies: CoreDependencies): Promise<
 
     async loadLinkCandidates() {
       const items = await loadNonEquipmentItems(database);
-      return { items, suggestions: await runInSlices(suggestLinks(items)) };
+      return { items, suggestions: await runInSlices(suggestLinks(items, get().summary?.brands ?? [])) };
     },
 
     async shareCurrentList() {

@@ -1,11 +1,11 @@
 import { unitTypeLabels } from '../labels';
 import { TRUNKING_LENGTH_MM } from '../materials/measureMaterials';
 import { MILLI, scaleRounded } from '../numbers';
-import { normalizeBrand } from '../text';
 import { unitTypes } from './equipmentRange';
 import { isCalculatedItem } from './itemRoles';
 import { formatTarget, priceKeyDefinitions } from './labels';
-import type { MaterialLink, PriceBookItem, PriceItem, PriceLinks, PriceSource } from './types';
+import { getLinkBrandKey } from './links';
+import type { MaterialLink, PriceBookItem, PriceItem, PriceLinks, PriceSource, SupplierPack } from './types';
 
 type SourcePrice = Pick<PriceItem, 'costMinor' | 'markupMilliPercent' | 'brand'> & { item?: PriceItem };
 type SourceResolver = (source: PriceSource) => SourcePrice | undefined;
@@ -17,29 +17,42 @@ export function listLinkedSkus(links: PriceLinks): string[] {
 
 /** The resolver returns `undefined` for a SKU that the list no longer has. */
 function createSourceResolver(linkedItems: PriceItem[], equipmentBrands: string[]): SourceResolver {
-  const brandKeys = equipmentBrands.map(normalizeBrand);
   return (source) => {
     if (source.kind === 'typed') return { costMinor: source.priceMinor, markupMilliPercent: 0 };
     const item = linkedItems.find(({ sku }) => sku === source.sku);
     if (!item) return undefined;
-    const packLengthMm = item.unit === 'm' ? MILLI : (source.packLengthMm ?? MILLI);
+    const { costMinor, markupMilliPercent } = item;
     return {
       item,
-      costMinor: scaleRounded(item.costMinor, MILLI, packLengthMm),
-      markupMilliPercent: item.markupMilliPercent,
-      // A maker of pumps or cable is not a brand that is quoted, so its rows serve every variant.
-      brand: item.brand && brandKeys.includes(normalizeBrand(item.brand)) ? item.brand : undefined,
+      costMinor,
+      markupMilliPercent,
+      brand: getLinkBrandKey(item, equipmentBrands) && item.brand,
     };
   };
+}
+
+function getSupplierPack(
+  { materialKey, source }: MaterialLink,
+  { unit }: PriceItem,
+): SupplierPack | undefined {
+  if (unit === 'm') {
+    const contentMilli = scaleRounded(MILLI, MILLI, TRUNKING_LENGTH_MM);
+    return materialKey === 'trunking' ? { unit, contentMilli } : undefined;
+  }
+  // A pack length of one metre means that the row is priced by the metre, whatever its unit says.
+  const contentMilli = (source.kind === 'item' && source.packLengthMm) || MILLI;
+  return contentMilli === MILLI ? undefined : { unit, contentMilli };
 }
 
 function createMaterialItem(link: MaterialLink, { item, ...price }: SourcePrice): PriceBookItem {
   const { materialKey, pipeSize } = link;
   const { category, unit } = priceKeyDefinitions[materialKey];
-  const isTrunkingByMetre = materialKey === 'trunking' && item?.unit === 'm';
+  const pack = item && getSupplierPack(link, item);
   return {
     ...price,
-    costMinor: scaleRounded(price.costMinor, isTrunkingByMetre ? TRUNKING_LENGTH_MM : MILLI, MILLI),
+    costMinor: scaleRounded(price.costMinor, MILLI, pack?.contentMilli ?? MILLI),
+    pack,
+    hasInternalSku: !item,
     sku: item?.sku ?? ['own', materialKey, pipeSize?.liquid, pipeSize?.gas].filter(Boolean).join('-'),
     category: item && item.category !== 'equipment' ? item.category : category,
     description: item?.description ?? formatTarget(link),
@@ -52,11 +65,15 @@ function createMaterialItem(link: MaterialLink, { item, ...price }: SourcePrice)
   };
 }
 
-function createLabourItems(links: PriceLinks, { costMinor, markupMilliPercent }: SourcePrice): PriceItem[] {
+function createLabourItems(
+  links: PriceLinks,
+  { costMinor, markupMilliPercent }: SourcePrice,
+): PriceBookItem[] {
   return unitTypes
     .filter((unitType) => links.labourHoursMilli[unitType] !== undefined)
     .map((unitType) => ({
       sku: `own-labour-${unitType}`,
+      hasInternalSku: true,
       category: 'labour',
       description: `${unitTypeLabels[unitType]} installation`,
       unit: 'hour',

@@ -6,7 +6,7 @@ import { applyLinks } from './applyLinks';
 import { getStatedPipeSize, unitTypes } from './equipmentRange';
 import { priceKeys } from './import/vocabulary';
 import { formatTarget } from './labels';
-import { findMaterialLink, getTargetKey } from './links';
+import { getTargetKey, listMaterialSources } from './links';
 import type { LinkSuggestion, LinkSuggestions } from './suggestLinks';
 import type {
   EquipmentRange,
@@ -163,7 +163,8 @@ export function groupByPriceStatus(
 ): MaterialGroups {
   const groups: MaterialGroups = { suggested: [], unpriced: [], priced: [] };
   for (const material of materials) {
-    const isUntouched = material.items.length === 0 && !findMaterialLink(links, material.target);
+    const isUntouched =
+      material.items.length === 0 && listMaterialSources(links, material.target).length === 0;
     const suggestion = suggestions.materials.get(getTargetKey(material.target));
     if (isUntouched && suggestion) groups.suggested.push(suggestion);
     else groups[material.isCovered ? 'priced' : 'unpriced'].push(material);

@@ -206,6 +206,13 @@ describe('other cells', () => {
     expect(parseEquipment({ gas_pipe: text }).items[0]?.gasPipe).toBe(expected);
   });
 
+  it('gives a row without a unit the unit of its material key', () => {
+    const { items } = parseText(
+      'sku,category,cost,material_key\nH1,material,1,drain_hose\nV1,material,9,vent',
+    );
+    expect(items.map((item) => item.unit)).toEqual(['m', 'each']);
+  });
+
   it('treats a dash in an optional column as blank', () => {
     expect(parseEquipment({ max_pipe_m: '-' }).items[0]).not.toHaveProperty('maxPipeMm');
   });

@@ -1,3 +1,4 @@
+import { getLinkBrandKey, linkMaterial } from './links';
 import { buildPriceBook, getPriceBookId } from './priceBook';
 import { emptyPriceLinks, type PriceItem, type PriceLinks, type PriceSource } from './types';
 
@@ -54,6 +55,36 @@ describe('buildPriceBook', () => {
     expect(listBookItems([createItem('T1', { unit: 'm' })], links)).toMatchObject([
       { unit: 'each', costMinor: 12_000 },
     ]);
+  });
+
+  it('keeps a link for each brand of one material', () => {
+    const items = [createItem('A1', { brand: 'Acme' }), createItem('B1', { brand: 'Borea' })];
+    const links = items.reduce(
+      (current, item) =>
+        linkMaterial(
+          current,
+          { materialKey: 'branch_joint' },
+          { kind: 'item', sku: item.sku },
+          getLinkBrandKey(item, list.brands),
+        ),
+      emptyPriceLinks,
+    );
+    expect(listBookItems(items, links)).toMatchObject([{ sku: 'A1' }]);
+  });
+
+  it('replaces a link to one maker’s pump with a link to another’s', () => {
+    const items = [createItem('P1', { brand: 'Pumps Ltd' }), createItem('P2', { brand: 'Flow Ltd' })];
+    const links = items.reduce(
+      (current, item) =>
+        linkMaterial(
+          current,
+          { materialKey: 'condensate_pump' },
+          { kind: 'item', sku: item.sku },
+          getLinkBrandKey(item, list.brands),
+        ),
+      emptyPriceLinks,
+    );
+    expect(listBookItems(items, links)).toMatchObject([{ sku: 'P2' }]);
   });
 
   it('adds no mark-up to a typed price', () => {

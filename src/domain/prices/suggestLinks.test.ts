@@ -4,7 +4,7 @@ import type { PriceItem, PriceUnit } from './types';
 
 function suggestFor(description: string, unit: PriceUnit = 'm') {
   const item: PriceItem = { sku: 'S1', category: 'material', description, unit, costMinor: 100 };
-  return runTask(suggestLinks([item]));
+  return runTask(suggestLinks([item], []));
 }
 
 describe('suggestLinks', () => {

@@ -2,7 +2,7 @@ import { parseDecimal } from '../numbers';
 import type { PipeSize } from '../survey/types';
 import { getStatedPipeSize } from './equipmentRange';
 import { countEighths, expandFractions, parsePipeDiameter } from './import/pipeDiameter';
-import { getTargetKey, needsPackLength } from './links';
+import { getLinkBrandKey, getTargetKey, needsPackLength } from './links';
 import { ROWS_PER_STEP, type Task } from './task';
 import type { MaterialLink, MaterialTarget, PriceItem, PriceKey } from './types';
 
@@ -94,7 +94,7 @@ function isHourlyRate(item: PriceItem): boolean {
 }
 
 /** Guesses from descriptions, for the installer to confirm. The first row that fits a target is suggested. */
-export function* suggestLinks(items: readonly PriceItem[]): Task<LinkSuggestions> {
+export function* suggestLinks(items: readonly PriceItem[], equipmentBrands: string[]): Task<LinkSuggestions> {
   const suggestions: LinkSuggestions = { materials: new Map(), labourRates: [] };
   for (const [index, item] of items.entries()) {
     if (index % ROWS_PER_STEP === ROWS_PER_STEP - 1) yield index / items.length;
@@ -106,7 +106,8 @@ export function* suggestLinks(items: readonly PriceItem[]): Task<LinkSuggestions
     }
     const link = suggestLink(item);
     if (link && !suggestions.materials.has(getTargetKey(link))) {
-      suggestions.materials.set(getTargetKey(link), { item, link });
+      const brandKey = getLinkBrandKey(item, equipmentBrands);
+      suggestions.materials.set(getTargetKey(link), { item, link: { ...link, brandKey } });
     }
   }
   return suggestions;

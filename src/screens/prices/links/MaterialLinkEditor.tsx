@@ -13,14 +13,16 @@ import type { PriceCoverage } from '../../../domain/prices/coverage';
 import { formatTarget, priceKeyDefinitions, priceUnitLabels } from '../../../domain/prices/labels';
 import { packLengthSchema, typedPriceSchema } from '../../../domain/prices/linkForms';
 import {
-  findMaterialLink,
+  addMaterialLinks,
+  getLinkBrandKey,
   getTargetKey,
   linkMaterial,
+  listMaterialSources,
   needsPackLength,
-  removeMaterialLink,
+  removeMaterialLinks,
 } from '../../../domain/prices/links';
 import { findPackLength, type LinkSuggestions } from '../../../domain/prices/suggestLinks';
-import type { MaterialTarget, PriceCategory, PriceItem } from '../../../domain/prices/types';
+import type { MaterialTarget, PriceCategory, PriceItem, PriceLinks } from '../../../domain/prices/types';
 import { useCompany, useIsReadOnly } from '../../../store/context';
 import { PriceItemList } from '../PriceItemList';
 import { usePrices } from '../usePrices';
@@ -39,7 +41,11 @@ const linkableCategories: PriceCategory[] = ['material', 'accessory', 'consumabl
 
 export function MaterialLinkEditor({ target, coverage, suggestions }: MaterialLinkEditorProps): ReactElement {
   const targetKey = getTargetKey(target);
-  const source = usePrices((state) => findMaterialLink(state.links, target)?.source);
+  const sources = listMaterialSources(
+    usePrices((state) => state.links),
+    target,
+  );
+  const brands = usePrices((state) => state.summary?.brands);
   const currency = useCompany((state) => state.company.currency);
   const isReadOnly = useIsReadOnly();
   const { errorMessage, saveLinks } = useSaveLinks();
@@ -47,19 +53,28 @@ export function MaterialLinkEditor({ target, coverage, suggestions }: MaterialLi
   const [isTypingPrice, setIsTypingPrice] = useState(false);
   const current = coverage.materials.find((material) => getTargetKey(material.target) === targetKey);
   const suggestion = current?.items.length ? undefined : suggestions.materials.get(targetKey);
+  const typedSource = sources.find((source) => source.kind === 'typed');
+
+  const linkItem = (links: PriceLinks, item: PriceItem, packLengthMm?: number): PriceLinks =>
+    linkMaterial(
+      links,
+      target,
+      { kind: 'item', sku: item.sku, packLengthMm },
+      getLinkBrandKey(item, brands ?? []),
+    );
 
   const handleSelect = (item: PriceItem): void => {
     if (needsPackLength(target, item)) setPackItem(item);
-    else saveLinks((links) => linkMaterial(links, target, { kind: 'item', sku: item.sku }));
+    else saveLinks((links) => linkItem(links, item));
   };
 
   const header = (
     <ScreenHeader title={formatTarget(target)} subtitle="Choose the item that prices it">
-      {source && !isReadOnly && (
+      {sources.length > 0 && !isReadOnly && (
         <IconButton
           icon="link-off"
           label="Remove the link"
-          onPress={() => saveLinks((links) => removeMaterialLink(links, target))}
+          onPress={() => saveLinks((links) => removeMaterialLinks(links, target))}
         />
       )}
     </ScreenHeader>
@@ -80,7 +95,7 @@ export function MaterialLinkEditor({ target, coverage, suggestions }: MaterialLi
   return (
     <ScreenLayout header={header} footer={footer} isScrollable={false}>
       <PriceItemList categories={linkableCategories} onSelect={handleSelect}>
-        {current && (source || current.items.length > 0) && (
+        {current && (sources.length > 0 || current.items.length > 0) && (
           <Section title="Priced now as">
             <RowGroup>
               <MaterialRow coverage={current} />
@@ -92,7 +107,7 @@ export function MaterialLinkEditor({ target, coverage, suggestions }: MaterialLi
             <RowGroup>
               <SuggestionRow
                 suggestion={suggestion}
-                onPress={() => saveLinks((links) => linkMaterial(links, target, suggestion.link.source))}
+                onPress={() => saveLinks((links) => addMaterialLinks(links, [suggestion.link]))}
               />
             </RowGroup>
           </Section>
@@ -109,9 +124,7 @@ export function MaterialLinkEditor({ target, coverage, suggestions }: MaterialLi
           }}
           schema={packLengthSchema}
           defaultText={formatFieldValue(findPackLength(packItem) ?? null, 3)}
-          applyValue={(links, packLengthMm) =>
-            linkMaterial(links, target, { kind: 'item', sku: packItem.sku, packLengthMm })
-          }
+          applyValue={(links, packLengthMm) => linkItem(links, packItem, packLengthMm)}
           onClose={() => setPackItem(null)}
         />
       )}
@@ -125,7 +138,7 @@ export function MaterialLinkEditor({ target, coverage, suggestions }: MaterialLi
             hint: 'Before tax. No mark-up is added.',
           }}
           schema={typedPriceSchema}
-          defaultText={formatFieldValue(source?.kind === 'typed' ? source.priceMinor : null, 2)}
+          defaultText={formatFieldValue(typedSource?.priceMinor ?? null, 2)}
           applyValue={(links, priceMinor) => linkMaterial(links, target, { kind: 'typed', priceMinor })}
           onClose={() => setIsTypingPrice(false)}
         />

@@ -4,7 +4,8 @@ import { ListRow } from '../../../components/ListRow';
 import { Pill } from '../../../components/Pill';
 import type { MaterialCoverage } from '../../../domain/prices/coverage';
 import { formatTarget } from '../../../domain/prices/labels';
-import { findMaterialLink } from '../../../domain/prices/links';
+import { listMaterialSources } from '../../../domain/prices/links';
+import type { PriceBookItem } from '../../../domain/prices/types';
 import { useItemPricing } from '../useItemPricing';
 import { usePrices } from '../usePrices';
 
@@ -13,23 +14,32 @@ interface MaterialRowProps {
   onPress?: () => void;
 }
 
+function describeSource({ hasInternalSku, description, brand }: PriceBookItem): string {
+  if (hasInternalSku) return 'Your own price';
+  return brand ? `For ${brand}: ${description}` : description;
+}
+
 /** A material, with the row that prices it now. */
 export function MaterialRow({
   coverage: { target, items, isCovered },
   onPress,
 }: MaterialRowProps): ReactElement {
-  const source = usePrices((state) => findMaterialLink(state.links, target)?.source);
+  const links = usePrices((state) => state.links);
   const getPricing = useItemPricing();
   const [item] = items;
-  const lostSku = source?.kind === 'item' && !item?.isLinked ? source.sku : null;
+  const linkedItems = items.filter(({ isLinked }) => isLinked);
+  const shownItems = linkedItems.length > 0 ? linkedItems : items.slice(0, 1);
+  const lostSku = listMaterialSources(links, target)
+    .filter((source) => source.kind === 'item')
+    .find((source) => !linkedItems.some(({ sku }) => sku === source.sku))?.sku;
   return (
     <ListRow
       title={formatTarget(target)}
-      detail={source?.kind === 'typed' ? 'Your own price' : item?.description}
+      detail={shownItems.map(describeSource).join('\n')}
       value={item && `${getPricing(item).sellingPrice}${item.unit === 'm' ? '/m' : ''}`}
       onPress={onPress}
     >
-      {lostSku !== null && (
+      {lostSku !== undefined && (
         <Pill tone="amber" icon="link-off" label={`${lostSku} is no longer in your list`} />
       )}
       {!isCovered && <Pill tone={item ? 'amber' : 'red'} label={item ? 'Some brands only' : 'No price'} />}
