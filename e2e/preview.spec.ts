@@ -6,6 +6,8 @@ test.describe('dev menu', () => {
     await page.goto('/');
     await page.getByRole('button', { name: 'Dev menu' }).click();
     await page.getByRole('button', { name: 'Load a company, price list and visits' }).click();
+    // Seeding runs about a thousand statements, so only the test's own timeout limits it.
+    await page.getByRole('heading', { name: 'Dev menu' }).waitFor({ state: 'hidden', timeout: 0 });
     await expect(new HomePage(page).getVisitCard('Priya Raman')).toBeVisible();
   });
 

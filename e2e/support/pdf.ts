@@ -7,6 +7,7 @@ const RENDER_SCALE = 1.5;
 const COLOR_TOLERANCE = 24;
 
 // PDF.js needs this method to load fonts, and Node 20 lacks it.
+// eslint-disable-next-line no-extend-native
 ArrayBuffer.prototype.transferToFixedLength ??= function (this: ArrayBuffer, byteCount = this.byteLength) {
   const bytes = new Uint8Array(byteCount);
   bytes.set(new Uint8Array(this).subarray(0, byteCount));

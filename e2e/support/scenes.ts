@@ -1,4 +1,5 @@
 import { readdirSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import path from 'node:path';
 import type { Page } from '@playwright/test';
 
@@ -22,11 +23,12 @@ export interface Scene {
 
 /** Every `e2e/screenshots/<area>.ts` exports `scenes: Scene[]`. */
 export function loadScenes(): (Scene & { area: string })[] {
+  const loadModule = createRequire(__filename);
   const directory = path.join(projectRoot, 'e2e/screenshots');
   return readdirSync(directory)
     .filter((fileName) => /^\w+\.ts$/.test(fileName))
     .flatMap((fileName) => {
-      const { scenes } = require(path.join(directory, fileName)) as { scenes: Scene[] };
+      const { scenes } = loadModule(path.join(directory, fileName)) as { scenes: Scene[] };
       return scenes.map((scene) => ({ ...scene, area: path.basename(fileName, '.ts') }));
     });
 }
