@@ -1,30 +1,41 @@
 import { escapeMarkup } from '../domain/media/svg';
 
-/** Markup that is safe to emit. Only `html` and `trustMarkup` create it. */
+/** Markup, with one value between each two literals. Only `html` and `trustMarkup` create it. */
 export interface Html {
-  readonly markup: string;
+  readonly literals: readonly string[];
+  readonly values: readonly HtmlValue[];
 }
 
 /** `null` and `false` emit nothing, so that a template can hold a condition. */
 export type HtmlValue = Html | string | number | null | false | readonly HtmlValue[];
 
-function serializeValue(value: HtmlValue): string {
-  if (value === null || value === false) return '';
-  if (typeof value === 'number') return String(value);
-  if (typeof value === 'string') return escapeMarkup(value);
-  return 'markup' in value ? value.markup : value.map(serializeValue).join('');
-}
-
-/** Escapes every interpolated string, for element content and for quoted attribute values. */
+/** Every interpolated string is escaped, for element content and for quoted attribute values. */
 export function html(literals: TemplateStringsArray, ...values: HtmlValue[]): Html {
-  let markup = literals[0] ?? '';
-  for (let index = 0; index < values.length; index++) {
-    markup += serializeValue(values[index] ?? null) + literals[index + 1];
-  }
-  return { markup };
+  return { literals, values };
 }
 
 /** Emits `markup` unescaped. Any text in it that a user entered must be escaped already. */
 export function trustMarkup(markup: string): Html {
-  return { markup };
+  return { literals: [markup], values: [] };
+}
+
+function appendValue(chunks: string[], value: HtmlValue): void {
+  if (value === null || value === false) return;
+  if (typeof value !== 'object') {
+    chunks.push(escapeMarkup(String(value)));
+  } else if ('literals' in value) {
+    value.literals.forEach((literal, index) => {
+      chunks.push(literal);
+      appendValue(chunks, value.values[index] ?? null);
+    });
+  } else {
+    value.forEach((item) => appendValue(chunks, item));
+  }
+}
+
+/** Joins once, so that an embedded image is not copied at every level of nesting. */
+export function serializeHtml(root: Html): string {
+  const chunks: string[] = [];
+  appendValue(chunks, root);
+  return chunks.join('');
 }

@@ -17,6 +17,12 @@ function convertToPack(quantityMilli: number, { unit, contentMilli }: SupplierPa
   return Math.ceil(quantityMilli / contentMilli) * MILLI;
 }
 
+function describeItem({ description, pricing, equipment }: QuoteLine): string {
+  return pricing === 'unmatched' && equipment
+    ? `${equipment.requirement} (model to be confirmed)`
+    : description;
+}
+
 /** The goods of `variant` in the supplier's units, with the quantities of one SKU added together. */
 export function listOrderItems(variant: QuoteVariant): OrderItem[] {
   const suppliedLines = variant.result.lines.filter((line) => isSupplied(line) && line.quantityMilli > 0);
@@ -25,9 +31,9 @@ export function listOrderItems(variant: QuoteVariant): OrderItem[] {
   );
   return [...linesBySku.values()].flatMap((lines) => {
     if (!lines[0]) return [];
-    const { kind, sku, description, unit, pack } = lines[0];
+    const { kind, sku, unit, pack } = lines[0];
     const quotedMilli = sumBy(lines, (line) => line.quantityMilli);
     const quantityMilli = pack ? convertToPack(quotedMilli, pack) : quotedMilli;
-    return { kind, sku, description, unit: pack?.unit ?? unit, quantityMilli };
+    return { kind, sku, description: describeItem(lines[0]), unit: pack?.unit ?? unit, quantityMilli };
   });
 }

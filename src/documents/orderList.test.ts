@@ -46,6 +46,12 @@ describe('an order list', () => {
     for (const line of serviceLines) expect(descriptions).not.toContain(line.description);
   });
 
+  it('says what is required of a unit that has no match', () => {
+    const descriptions = readOrderRows(buildSource('no-match')).map((row) => row.Description);
+
+    expect(descriptions).toContainEqual(expect.stringMatching(/ kW \(model to be confirmed\)$/));
+  });
+
   it('is for the accepted option', () => {
     expect(readOrderRows(signQuote(buildHouseSource(), 'Kaldera'))[0]?.SKU).toMatch(/^KD-/);
   });

@@ -1,5 +1,5 @@
 import { documentTitles, getDocumentName } from './documentNames';
-import { html, trustMarkup, type HtmlValue } from './html';
+import { html, serializeHtml, trustMarkup, type HtmlValue } from './html';
 import { renderOrderList } from './orderList';
 import { createPalette, type Palette } from './palette';
 import { renderDetailedQuote, renderShortQuote, renderSignedQuote } from './quotes';
@@ -38,7 +38,7 @@ function renderBody(content: DocumentContent, images: DocumentImages, palette: P
 export function renderDocument(content: DocumentContent, images: DocumentImages, pageCss: string): string {
   const name = getDocumentName(content);
   const palette = createPalette(content.company.primaryColor);
-  return html`<!DOCTYPE html>
+  const page = html`<!DOCTYPE html>
     <html lang="en-GB">
       <head>
         <meta charset="utf-8" />
@@ -54,5 +54,6 @@ export function renderDocument(content: DocumentContent, images: DocumentImages,
       <body>
         ${renderBody(content, images, palette)} ${renderFooter(content.company)}
       </body>
-    </html>`.markup;
+    </html>`;
+  return serializeHtml(page);
 }
