@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { getPrintedHtml } from '../../dev/standIns/output';
 import { reopenVisit, startQuotedVisit, type QuotedVisit } from '../../dev/testing/startQuotedVisit';
 import type { StoredDocument } from '../domain/sales/types';
@@ -115,5 +117,54 @@ describe('e-mailing documents', () => {
 
     expect(titles).toEqual(['Send an earlier version?']);
     expect(app.services.getOutbox().mails).toHaveLength(1);
+  });
+});
+
+describe('after the app is killed while another app has the quote', () => {
+  /** Starts the app the next day and opens the visit. */
+  async function restartDuringDelivery(channel: 'mail' | 'share'): Promise<QuotedVisit> {
+    const { services, stores, visitId, prepareDocument } = await startQuotedVisit();
+    const { prepareDelivery, emailDelivery, shareDocument } = stores.documents.getState();
+    const document = await prepareDocument('short_quote');
+    const delivery = (await prepareDelivery(visitId, [document]))!;
+    await new Promise<void>((onOpened) => {
+      const neverReturn = (): Promise<never> => new Promise(() => onOpened());
+      services.mailer.compose = neverReturn;
+      services.sharer.shareFile = neverReturn;
+      void (channel === 'mail' ? emailDelivery(delivery) : shareDocument(delivery, document));
+    });
+    await setImmediate();
+    services.clock.advanceDays(1);
+    return reopenVisit(services, visitId);
+  }
+
+  async function answerDialog({ stores }: QuotedVisit, isConfirmed: boolean): Promise<void> {
+    const { dialog } = stores.feedback.getState();
+    expect(dialog?.title).toBe('Mark as sent?');
+    dialog!.answer(isConfirmed);
+    await setImmediate();
+  }
+
+  it.each(['mail', 'share'] as const)(
+    'asks when the visit opens, and freezes what went out by %s',
+    async (channel) => {
+      const app = await restartDuringDelivery(channel);
+
+      await answerDialog(app, true);
+
+      expect(app.getVisit()).toMatchObject({
+        revisions: [{ quotation: { issueDate: '2026-06-15' } }],
+        documents: [{ isFrozen: true }],
+      });
+    },
+  );
+
+  it('does not ask again after "Not yet"', async () => {
+    const app = await restartDuringDelivery('mail');
+    await answerDialog(app, false);
+
+    const { stores } = await reopenVisit(app.services, app.visitId);
+
+    expect(stores.feedback.getState().dialog).toBeNull();
   });
 });

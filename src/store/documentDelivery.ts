@@ -1,21 +1,18 @@
 import { getDocumentContent, type DocumentSource } from '../documents/documentContent';
-import { formatQuoteReference, getDocumentName } from '../documents/documentNames';
-import { containsQuote, getDocumentStatus, isUnsentQuote } from '../documents/documentStatus';
+import { getDocumentName } from '../documents/documentNames';
+import { getDocumentStatus, isUnsentQuote } from '../documents/documentStatus';
 import { composeMailText, type MailText } from '../documents/mailDraft';
 import { writeOrderCsv } from '../documents/orderList';
 import { UserFacingError } from '../domain/errors';
 import { getQuotation } from '../domain/sales/quotation';
-import type { DocumentKind, Quotation, StoredDocument } from '../domain/sales/types';
+import type { DocumentKind, StoredDocument } from '../domain/sales/types';
 import { EXPORTS_DIRECTORY } from '../domain/visit/filePaths';
 import type { CoreDependencies } from './createStores';
+import { createSentConfirmation, type OutgoingDocuments } from './sentConfirmation';
 
 /** Documents that are checked and ready to leave the phone together. */
-export interface Delivery {
-  visitId: string;
-  documents: StoredDocument[];
+export interface Delivery extends OutgoingDocuments {
   mailText: MailText;
-  /** What marking the delivery as sent freezes. `null` when it holds no unsent quote. */
-  quotation: Quotation | null;
 }
 
 export interface DeliveryActions {
@@ -23,8 +20,8 @@ export interface DeliveryActions {
   prepareDelivery: (visitId: string, documents: StoredDocument[]) => Promise<Delivery | null>;
   /** Opens the mail composer. Resolves to `false` when the phone has no mail app. */
   emailDelivery: (delivery: Delivery) => Promise<boolean>;
-  shareDocument: (document: StoredDocument) => Promise<void>;
-  /** Asks whether the quote went out, since the share sheet and Android's composer do not say. */
+  shareDocument: (delivery: Delivery, document: StoredDocument) => Promise<void>;
+  /** Call after the last `shareDocument` of a delivery. */
   confirmSent: (delivery: Delivery) => Promise<void>;
   shareOrderCsv: (visitId: string) => Promise<void>;
 }
@@ -35,9 +32,10 @@ interface Dependencies extends CoreDependencies {
 }
 
 export function createDeliveryActions(dependencies: Dependencies): DeliveryActions {
-  const { services, sales, subscription, getSource, prepareDocument } = dependencies;
+  const { services, subscription, getSource, prepareDocument } = dependencies;
   const { files, mailer, sharer } = services;
-  const { confirm, showToast } = dependencies.feedback.getState();
+  const { confirm } = dependencies.feedback.getState();
+  const { savePending, markSent, confirmSent } = createSentConfirmation(dependencies);
 
   async function getPdfUri({ pdfPath }: StoredDocument): Promise<string> {
     if (!(await files.exists(pdfPath)))
@@ -73,23 +71,6 @@ export function createDeliveryActions(dependencies: Dependencies): DeliveryActio
     });
   }
 
-  async function markSent({ visitId, documents }: Delivery, quotation: Quotation): Promise<void> {
-    const documentIds = documents.map((document) => document.id);
-    if (await sales.markSent(visitId, quotation, documentIds)) showToast({ message: 'Quote marked as sent' });
-  }
-
-  async function confirmSent(delivery: Delivery): Promise<void> {
-    const { quotation } = delivery;
-    if (!quotation || !delivery.documents.some(containsQuote)) return;
-    const isSent = await confirm({
-      title: 'Mark as sent?',
-      message: `If ${formatQuoteReference(quotation.quoteNumber, quotation.revisionNumber)} went out, its prices and PDF are kept as they are. A later change starts the next revision.`,
-      confirmLabel: 'Mark as sent',
-      cancelLabel: 'Not yet',
-    });
-    if (isSent) await markSent(delivery, quotation);
-  }
-
   return {
     async prepareDelivery(visitId, selectedDocuments) {
       const { isReadOnly } = subscription.getState();
@@ -106,13 +87,18 @@ export function createDeliveryActions(dependencies: Dependencies): DeliveryActio
     async emailDelivery(delivery) {
       const attachmentUris = await Promise.all(delivery.documents.map(getPdfUri));
       if (!(await mailer.isAvailable())) return false;
+      savePending(delivery);
       const outcome = await mailer.compose({ ...delivery.mailText, attachmentUris });
-      if (outcome === 'sent' && delivery.quotation) await markSent(delivery, delivery.quotation);
+      if (outcome === 'sent') await markSent(delivery);
       else await confirmSent(delivery);
       return true;
     },
 
-    shareDocument: async (document) => sharer.shareFile(await getPdfUri(document), 'application/pdf'),
+    async shareDocument(delivery, document) {
+      const uri = await getPdfUri(document);
+      savePending(delivery);
+      await sharer.shareFile(uri, 'application/pdf');
+    },
 
     confirmSent,
 

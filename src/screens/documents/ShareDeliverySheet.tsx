@@ -43,7 +43,7 @@ export function ShareDeliverySheet({ delivery, onClose }: ShareDeliverySheetProp
   }
 
   async function handleShare(document: StoredDocument): Promise<void> {
-    await shareDocument(document);
+    await shareDocument(delivery, document);
     const documents = delivery.documents.filter(
       (other) => other === document || sharedDocuments.includes(other),
     );

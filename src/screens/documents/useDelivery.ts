@@ -29,7 +29,7 @@ export function useDelivery(): DeliveryControls {
     async shareDocument(document) {
       const delivery = await actions.prepareDelivery(visitId, [document]);
       if (!delivery?.documents[0]) return;
-      await actions.shareDocument(delivery.documents[0]);
+      await actions.shareDocument(delivery, delivery.documents[0]);
       await actions.confirmSent(delivery);
     },
 
