@@ -14,17 +14,21 @@ const TOAST_DURATION_MS = 6000;
 export function ToastHost({ bottomInset }: { bottomInset: number }): ReactElement | null {
   const { feedback } = useStores();
   const isFocused = useIsFocused();
-  const toast = useStore(feedback, (state) => (isFocused ? state.toast : null));
+  const toast = useStore(feedback, (state) => state.toast);
   const { hideToast } = feedback.getState();
 
   useEffect(() => {
+    if (toast && isFocused) AccessibilityInfo.announceForAccessibility(toast.message);
+  }, [toast, isFocused]);
+
+  // The timer also runs on unfocused screens, so that navigating does not prolong the toast.
+  useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(hideToast, TOAST_DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast, hideToast]);
 
-  if (!toast) return null;
+  if (!toast || !isFocused) return null;
 
   const handleUndo = (): void => {
     hideToast();
