@@ -1,11 +1,10 @@
 import { unitTypeLabels } from '../labels';
-import { TRUNKING_LENGTH_MM } from '../materials/measureMaterials';
-import { MILLI, scaleRounded } from '../numbers';
 import { unitTypes } from './equipmentRange';
 import { isCalculatedItem } from './itemRoles';
 import { formatTarget, priceKeyDefinitions } from './labels';
 import { getLinkBrandKey } from './links';
-import type { MaterialLink, PriceBookItem, PriceItem, PriceLinks, PriceSource, SupplierPack } from './types';
+import { convertToCountedUnit } from './supplierPack';
+import type { MaterialLink, PriceBookItem, PriceItem, PriceLinks, PriceSource } from './types';
 
 type SourcePrice = Pick<PriceItem, 'costMinor' | 'markupMilliPercent' | 'brand'> & { item?: PriceItem };
 type SourceResolver = (source: PriceSource) => SourcePrice | undefined;
@@ -31,27 +30,13 @@ function createSourceResolver(linkedItems: PriceItem[], equipmentBrands: string[
   };
 }
 
-function getSupplierPack(
-  { materialKey, source }: MaterialLink,
-  { unit }: PriceItem,
-): SupplierPack | undefined {
-  if (unit === 'm') {
-    const contentMilli = scaleRounded(MILLI, MILLI, TRUNKING_LENGTH_MM);
-    return materialKey === 'trunking' ? { unit, contentMilli } : undefined;
-  }
-  // A pack length of one metre means that the row is priced by the metre, whatever its unit says.
-  const contentMilli = (source.kind === 'item' && source.packLengthMm) || MILLI;
-  return contentMilli === MILLI ? undefined : { unit, contentMilli };
-}
-
 function createMaterialItem(link: MaterialLink, { item, ...price }: SourcePrice): PriceBookItem {
-  const { materialKey, pipeSize } = link;
+  const { materialKey, pipeSize, source } = link;
   const { category, unit } = priceKeyDefinitions[materialKey];
-  const pack = item && getSupplierPack(link, item);
+  const packLengthMm = source.kind === 'item' ? source.packLengthMm : undefined;
   return {
     ...price,
-    costMinor: scaleRounded(price.costMinor, MILLI, pack?.contentMilli ?? MILLI),
-    pack,
+    ...(item && convertToCountedUnit(materialKey, item, packLengthMm)),
     hasInternalSku: !item,
     sku: item?.sku ?? ['own', materialKey, pipeSize?.liquid, pipeSize?.gas].filter(Boolean).join('-'),
     category: item && item.category !== 'equipment' ? item.category : category,

@@ -14,13 +14,13 @@ import { applyLineEdits } from './applyLineEdits';
 import { countBases, listAutomaticLines, type BasisCounts } from './automaticLines';
 import { checkLineEdits, checkMaterialOverrides, listOrphanedEdits } from './editChecks';
 import { listMaterialQuoteLines, priceExtraMaterial } from './materialLines';
-import { listPipeSizeNotices, listPriceNotices, listSystemNotices } from './notices';
+import { listPipeSizeNotices, listSystemNotices } from './notices';
 import { getMaterialPriceKey, type PriceCatalog } from './priceCatalog';
 import { checkSurvey } from './surveyChecks';
 import { createEquipmentLine, listExtraPipeLines } from './systemLines';
 import { calculateTotals, type TotalsSettings } from './totals';
 import type { FailedCheck, SystemReport, VariantEdits, VariantResult } from './types';
-import { checkPrices, checkSystemReport, checkUnitSlot } from './variantChecks';
+import { checkPrices, checkZeroPrices, checkSystemReport, checkUnitSlot } from './variantChecks';
 
 export interface QuotedSurvey extends Survey {
   materialEdits: MaterialEdits;
@@ -97,7 +97,8 @@ export function calculateVariant(
     ...basis.failedChecks,
     ...slots.flatMap((slot) => checkUnitSlot(slot, unmatchedKeys)),
     ...systems.flatMap(checkSystemReport),
-    ...checkPrices(lines),
+    ...checkPrices(lines, catalog),
+    ...checkZeroPrices(lines),
     ...checkLineEdits(calculatedLines, edits),
   ];
 
@@ -112,7 +113,6 @@ export function calculateVariant(
       ...basis.notices,
       ...matches.flatMap((match) => listSystemNotices(match, catalog)),
       ...removedLines.map((line) => `You removed “${line.description}” from the price.`),
-      ...listPriceNotices(lines, catalog),
       ...listPipeSizeNotices(basis.schedule, pipeSizes),
     ],
     orphanedEdits: listOrphanedEdits(calculatedLines, slots, edits),

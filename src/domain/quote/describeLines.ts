@@ -39,9 +39,8 @@ export function describeLine(line: QuoteLine, currency: string): string {
 /** "NV-W25 at £337.35" for another row, else the figures that differ. */
 function describeOtherValues(other: LineValues, values: LineValues, currency: string): string {
   if (other.sku !== values.sku) {
-    return other.sku === null
-      ? 'without a price'
-      : `${other.sku} at ${formatMoney(calculateLineTotal(other), currency)}`;
+    if (other.sku !== null) return `${other.sku} at ${formatMoney(calculateLineTotal(other), currency)}`;
+    return other.unitPriceMinor === 0 ? 'without a price' : formatLineFigures(other, currency);
   }
   const isOnlyQuantity =
     other.unitPriceMinor === values.unitPriceMinor && other.quantityMilli !== values.quantityMilli;
@@ -89,7 +88,7 @@ function describeMarkupSource(source: Markup['source']): string {
 export function explainPrice(line: QuoteLine, currency: string, showsCost: boolean): string[] {
   const { sku, markup, unitCostMinor } = line;
   if (markup === null || unitCostMinor === null) return [];
-  const source = sku === null ? 'The cost that you entered' : `Price list row ${sku}`;
+  const source = sku === null ? 'The figure that you entered' : `Price list row ${sku}`;
   const price = formatMoney(getCalculatedValues(line).unitPriceMinor, currency);
   if (!showsCost) return [`${source}: ${price}`];
   const rate = `${formatPercent(markup.milliPercent)} (${describeMarkupSource(markup.source)})`;

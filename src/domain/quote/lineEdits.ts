@@ -83,12 +83,17 @@ export function getLineInput(line: QuoteLine): LineInput {
 export function editLine(variant: QuoteVariant, line: QuoteLine, changes: Partial<LineInput>): QuoteVariant {
   const input = { ...getLineInput(line), ...changes };
   const calculated = getCalculatedValues(line);
-  const hasPriceRow = line.unitCostMinor !== null;
+  // Without a calculated price, a typed zero is a decision not to charge.
+  const hasCalculatedPrice = calculated.unitPriceMinor !== 0;
+  const isPriceTyped = 'unitPriceMinor' in changes || line.pricing === 'not_charged';
   const overrides: LineOverrides = {};
   if (input.description !== getEditableDescription(calculated.description, line))
     overrides.description = input.description;
   if (input.quantityMilli !== calculated.quantityMilli) overrides.quantityMilli = input.quantityMilli;
-  if (input.unitPriceMinor !== null && (!hasPriceRow || input.unitPriceMinor !== calculated.unitPriceMinor)) {
+  if (
+    input.unitPriceMinor !== null &&
+    ((!hasCalculatedPrice && isPriceTyped) || input.unitPriceMinor !== calculated.unitPriceMinor)
+  ) {
     overrides.unitPriceMinor = input.unitPriceMinor;
   }
   return changeLineEdit(variant, line, { overrides });

@@ -6,7 +6,6 @@ import type { MaterialLine } from '../materials/types';
 import { allowsSeveralUnits } from '../survey/systems';
 import { isPipeResized, type MatchedPipeSizes } from './materialLines';
 import type { PriceCatalog } from './priceCatalog';
-import type { QuoteLine } from './types';
 
 export function listSystemNotices(match: SystemMatch, catalog: PriceCatalog): string[] {
   const { plan, indoorMatches, outdoorItem } = match;
@@ -35,17 +34,6 @@ export function listPipeSizeNotices(
     const matchedSize = matchedSizes.get(line.sourceKey);
     return matchedSize && isPipeResized(line, matchedSize)
       ? [`${line.description}: this brand takes ${formatPipeSize(matchedSize)} instead.`]
-      : [];
-  });
-}
-
-/** Price rows that would undercharge without failing a check. */
-export function listPriceNotices(lines: readonly QuoteLine[], catalog: PriceCatalog): string[] {
-  return lines.flatMap(({ pricing, unitPriceMinor, description, sourceKey, unit }) => {
-    if (pricing !== 'priced') return [];
-    if (unitPriceMinor === 0) return [`${description} has a price of zero.`];
-    return unit === 'each' && catalog.materialItems.get(sourceKey)?.unit === 'm'
-      ? [`${description} is priced by the metre in the price list, but counted here by the piece.`]
       : [];
   });
 }

@@ -1,8 +1,10 @@
 import { groupBy } from '../collections';
 import { compareSkus, indexEquipment, type EquipmentIndex } from '../matching/equipmentIndex';
 import { getItemPipeSize } from '../matching/matchedPipework';
+import { convertToCountedUnit } from '../prices/supplierPack';
 import { getPipeSizeKey } from '../pipes/pipeSizes';
 import { isAutomaticItem } from '../prices/itemRoles';
+import { needsPackLength } from '../prices/links';
 import type { PriceBook, PriceBookItem, PriceKey, QuantityBasis } from '../prices/types';
 import type { PipeSize, UnitType } from '../survey/types';
 import { normalizeBrand } from '../text';
@@ -16,6 +18,8 @@ export interface PriceCatalog {
   equipment: EquipmentIndex;
   /** The winning row by `getMaterialPriceKey`. */
   materialItems: ReadonlyMap<string, PriceBookItem>;
+  /** Coils and drums, which price nothing until a link gives their length. By `getMaterialPriceKey`. */
+  packItems: ReadonlyMap<string, PriceBookItem>;
   /** Ordered by SKU. */
   automaticItems: ReadonlyMap<AutomaticBasis | undefined, readonly PriceBookItem[]>;
 }
@@ -34,12 +38,19 @@ function comparePrecedence(first: PriceBookItem, second: PriceBookItem): number 
   );
 }
 
+function isPack(item: PriceBookItem): boolean {
+  return item.materialKey !== undefined && needsPackLength({ materialKey: item.materialKey }, item);
+}
+
 function indexMaterialItems(items: readonly PriceBookItem[]): Map<string, PriceBookItem> {
   const itemsByKey = new Map<string, PriceBookItem>();
-  for (const item of items) {
-    const pipeSize = getItemPipeSize(item);
-    if (item.materialKey === undefined || (item.materialKey === 'pipe_pair' && !pipeSize)) continue;
-    const priceKey = getMaterialPriceKey(item.materialKey, pipeSize);
+  for (const row of items) {
+    const { materialKey } = row;
+    const pipeSize = getItemPipeSize(row);
+    if (materialKey === undefined || (materialKey === 'pipe_pair' && !pipeSize)) continue;
+    // A linked row was converted when its link was applied.
+    const item = row.isLinked ? row : { ...row, ...convertToCountedUnit(materialKey, row) };
+    const priceKey = getMaterialPriceKey(materialKey, pipeSize);
     const winner = itemsByKey.get(priceKey);
     if (!winner || comparePrecedence(item, winner) < 0) itemsByKey.set(priceKey, item);
   }
@@ -53,7 +64,8 @@ export function indexPriceBook(book: PriceBook): PriceCatalog {
   return {
     book,
     equipment: indexEquipment(items.filter((item) => item.brand)),
-    materialItems: indexMaterialItems(items),
+    materialItems: indexMaterialItems(items.filter((item) => !isPack(item))),
+    packItems: indexMaterialItems(items.filter(isPack)),
     automaticItems: groupBy(automaticItems, (item) => item.unitType ?? item.quantityBasis),
   };
 }

@@ -1,5 +1,5 @@
 import { applyPercent, HUNDRED_PERCENT } from '../numbers';
-import type { MarkupRules, PriceBook, PriceCategory, PriceItem } from '../prices/types';
+import type { MarkupRules, PriceBook, PriceBookItem, PriceCategory, PriceItem } from '../prices/types';
 import { calculateLineTotal } from './totals';
 import type { Markup, QuoteLine, QuoteLineKind } from './types';
 
@@ -7,7 +7,7 @@ type LineSource = Pick<QuoteLine, 'sourceKey' | 'unit' | 'quantityMilli' | 'work
   Partial<Pick<QuoteLine, 'equipment' | 'location'>>;
 
 type CostedRow = Pick<PriceItem, 'category' | 'costMinor' | 'markupMilliPercent'>;
-type PriceRow = CostedRow & Pick<QuoteLine, 'sku' | 'description'>;
+type PriceRow = CostedRow & Pick<QuoteLine, 'sku' | 'description'> & Pick<PriceBookItem, 'pack' | 'hasInternalSku'>;
 
 export const lineKindsByCategory: Record<PriceCategory, QuoteLineKind> = {
   equipment: 'equipment',
@@ -53,7 +53,7 @@ export function createPricedLine(
   return {
     sourceKey: source.sourceKey,
     kind,
-    sku: row.sku,
+    sku: row.hasInternalSku ? null : row.sku,
     description: row.description,
     unit: source.unit,
     quantityMilli: source.quantityMilli,
@@ -63,6 +63,8 @@ export function createPricedLine(
     pricing: 'priced',
     equipment: source.equipment ?? null,
     location: source.location ?? '',
+    // An `undefined` field would not survive storage, and the result would then compare as changed.
+    ...(row.pack && { pack: row.pack }),
     markup,
     workings: source.workings,
     priceTarget: null,

@@ -20,6 +20,7 @@ export const remediesByCheck: Record<CheckCode, Remedy[]> = {
   no_matching_unit: ['swap_unit', 'type_price', 'not_charged', 'edit_survey'],
   unpriced_material: priceRemedies,
   missing_labour: priceRemedies,
+  zero_price: ['type_price', 'not_charged'],
   unit_without_room: ['edit_survey'],
   survey_incomplete: ['edit_survey'],
   quantity_not_measured: ['edit_survey'],

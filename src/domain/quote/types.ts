@@ -1,7 +1,7 @@
 import type { PricingSettings } from '../company/types';
 import type { LimitCheck, LimitCode } from '../matching/types';
 import type { ExtraMaterial } from '../materials/types';
-import type { LinkTarget, PriceCategory, PriceUnit } from '../prices/types';
+import type { LinkTarget, PriceCategory, PriceUnit, SupplierPack } from '../prices/types';
 import type { SurveyTarget } from '../survey/completeness';
 
 export type QuoteLineKind = 'equipment' | 'material' | 'labour' | 'accessory' | 'extra_pipe' | 'custom';
@@ -42,6 +42,8 @@ export interface QuoteLine extends LineValues {
   location: string;
   /** Installer only. `null` when the line has no price row. */
   markup: Markup | null;
+  /** Set when the supplier sells the row in another unit than `unit`. */
+  pack?: SupplierPack;
   /** Installer only: sentences that explain the quantity or the match. */
   workings: string[];
   /** Set when the line has no price row and a link would give it one. */
@@ -59,6 +61,7 @@ export type CheckCode =
   | 'survey_incomplete'
   | 'quantity_not_measured'
   | 'unit_undersized'
+  | 'zero_price'
   | 'override_needs_review'
   | 'edit_needs_review';
 

@@ -2,7 +2,9 @@ import { formatKilowatts, formatQuantity } from '../format';
 import { describeFailedLimit } from '../matching/describeLimits';
 import { limitSeverities } from '../matching/limits';
 import type { UnitSlot } from '../matching/unitSlots';
+import type { LinkTarget } from '../prices/types';
 import type { SurveyTarget } from '../survey/completeness';
+import { getMaterialPriceKey, type PriceCatalog } from './priceCatalog';
 import { createCheck } from './surveyChecks';
 import type { FailedCheck, QuoteLine, SystemReport } from './types';
 
@@ -43,12 +45,27 @@ export function checkSystemReport(report: SystemReport): FailedCheck[] {
     });
 }
 
+function explainPack(target: LinkTarget, catalog: PriceCatalog): string {
+  if ('unitType' in target) return '';
+  const item = catalog.packItems.get(getMaterialPriceKey(target.materialKey, target.pipeSize ?? null));
+  return item ? ` ${item.sku} is not priced by the metre: link it and give its length.` : '';
+}
+
 /** A line without a `priceTarget` is pipe of an unknown size, which `checkSurvey` reports. */
-export function checkPrices(lines: readonly QuoteLine[]): FailedCheck[] {
+export function checkPrices(lines: readonly QuoteLine[], catalog: PriceCatalog): FailedCheck[] {
   return lines.flatMap(({ pricing, priceTarget, sourceKey, description, quantityMilli, unit }) => {
     if (pricing !== 'unpriced' || !priceTarget) return [];
     const code = 'unitType' in priceTarget ? 'missing_labour' : 'unpriced_material';
     const message = `${description} (${formatQuantity(quantityMilli, unit)}) has no price.`;
-    return [createCheck('error', code, message, { sourceKey })];
+    return [createCheck('error', code, message + explainPack(priceTarget, catalog), { sourceKey })];
   });
+}
+
+/** Lines that cost the customer nothing although the installer has not marked them as not charged. */
+export function checkZeroPrices(lines: readonly QuoteLine[]): FailedCheck[] {
+  return lines
+    .filter((line) => line.pricing === 'priced' && line.unitPriceMinor === 0)
+    .map(({ description, sourceKey }) =>
+      createCheck('warning', 'zero_price', `${description} has a price of zero.`, { sourceKey }),
+    );
 }
