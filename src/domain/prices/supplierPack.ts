@@ -2,7 +2,11 @@ import { TRUNKING_LENGTH_MM } from '../materials/measureMaterials';
 import { MILLI, scaleRounded } from '../numbers';
 import type { PriceBookItem, PriceItem, PriceKey, PriceUnit, SupplierPack } from './types';
 
-function getSupplierPack(materialKey: PriceKey, unit: PriceUnit, packLengthMm: number): SupplierPack | undefined {
+function getSupplierPack(
+  materialKey: PriceKey,
+  unit: PriceUnit,
+  packLengthMm: number,
+): SupplierPack | undefined {
   if (unit === 'm') {
     const contentMilli = scaleRounded(MILLI, MILLI, TRUNKING_LENGTH_MM);
     return materialKey === 'trunking' ? { unit, contentMilli } : undefined;

@@ -286,7 +286,11 @@ describe('the unit of a keyed row', () => {
       buildSingleSplit({ trunkingMm: 4000 }),
     );
 
-    expect(findLine(result, 'trunking')).toMatchObject({ unitPriceMinor: 2000, totalMinor: 4000, pack: { unit: 'm' } });
+    expect(findLine(result, 'trunking')).toMatchObject({
+      unitPriceMinor: 2000,
+      totalMinor: 4000,
+      pack: { unit: 'm' },
+    });
   });
 });
 

@@ -1,10 +1,10 @@
 import { groupBy } from '../collections';
 import { compareSkus, indexEquipment, type EquipmentIndex } from '../matching/equipmentIndex';
 import { getItemPipeSize } from '../matching/matchedPipework';
-import { convertToCountedUnit } from '../prices/supplierPack';
 import { getPipeSizeKey } from '../pipes/pipeSizes';
 import { isAutomaticItem } from '../prices/itemRoles';
 import { needsPackLength } from '../prices/links';
+import { convertToCountedUnit } from '../prices/supplierPack';
 import type { PriceBook, PriceBookItem, PriceKey, QuantityBasis } from '../prices/types';
 import type { PipeSize, UnitType } from '../survey/types';
 import { normalizeBrand } from '../text';

@@ -7,7 +7,9 @@ type LineSource = Pick<QuoteLine, 'sourceKey' | 'unit' | 'quantityMilli' | 'work
   Partial<Pick<QuoteLine, 'equipment' | 'location'>>;
 
 type CostedRow = Pick<PriceItem, 'category' | 'costMinor' | 'markupMilliPercent'>;
-type PriceRow = CostedRow & Pick<QuoteLine, 'sku' | 'description'> & Pick<PriceBookItem, 'pack' | 'hasInternalSku'>;
+type PriceRow = CostedRow &
+  Pick<QuoteLine, 'sku' | 'description'> &
+  Pick<PriceBookItem, 'pack' | 'hasInternalSku'>;
 
 export const lineKindsByCategory: Record<PriceCategory, QuoteLineKind> = {
   equipment: 'equipment',
