@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, TextInput, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,6 +15,33 @@ interface SheetProps {
   onClose: () => void;
   footer?: ReactNode;
   children: ReactNode;
+}
+
+/** Leaves room for the field's label. */
+const FOCUSED_FIELD_OFFSET = 32;
+
+/** The sheet shrinks above the keyboard after a field takes the focus, which can hide that field. */
+function SheetContent({ children }: { children: ReactNode }): ReactElement {
+  const scrollRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+      if (!contentRef.current) return;
+      TextInput.State.currentlyFocusedInput()?.measureLayout(contentRef.current, (_left, top) =>
+        scrollRef.current?.scrollTo({ y: Math.max(0, top - FOCUSED_FIELD_OFFSET) }),
+      );
+    });
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <ScrollView ref={scrollRef} tabIndex={0} keyboardShouldPersistTaps="handled">
+      <View ref={contentRef} collapsable={false} style={styles.content}>
+        {children}
+      </View>
+    </ScrollView>
+  );
 }
 
 /** A bottom sheet, open while it is mounted. */
@@ -52,9 +79,7 @@ export function Sheet({ title, subtitle, onClose, footer, children }: SheetProps
             </View>
             <IconButton icon="close" label="Close" onPress={onClose} />
           </View>
-          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          <SheetContent>{children}</SheetContent>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>
       </KeyboardAvoidingView>

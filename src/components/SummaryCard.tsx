@@ -1,5 +1,5 @@
-import { Fragment, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { theme } from '../constants/theme';
 import { Text } from './Text';
@@ -18,12 +18,9 @@ interface SummaryCardProps {
   children?: ReactNode;
 }
 
-/** An upper bound for a bold digit in a statistic, in points. */
-const CHARACTER_WIDTH = 9.2;
-const CARD_MARGINS = 80;
 const LONG_VALUE_LENGTH = 12;
 
-/** The navy card. Its statistics become rows when their values do not fit side by side. */
+/** The navy card. Its statistics wrap onto further lines when they do not fit side by side. */
 export function SummaryCard({
   label,
   value,
@@ -31,9 +28,6 @@ export function SummaryCard({
   statistics = [],
   children,
 }: SummaryCardProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const longestLength = Math.max(0, ...statistics.map((statistic) => statistic.value.length));
-  const isStacked = longestLength * statistics.length * CHARACTER_WIDTH * fontScale > width - CARD_MARGINS;
   return (
     <View style={styles.card}>
       {value !== undefined && (
@@ -51,24 +45,16 @@ export function SummaryCard({
       )}
       {children}
       {statistics.length > 0 && (
-        <View style={[isStacked ? styles.stack : styles.columns, value !== undefined && styles.divided]}>
-          {statistics.map((statistic, index) => (
-            <Fragment key={statistic.label}>
-              {index > 0 && !isStacked && <View style={styles.separator} />}
-              <View accessible style={isStacked ? styles.stackedStatistic : styles.statistic}>
-                <Text
-                  variant="value"
-                  color="onDark"
-                  align={isStacked ? 'right' : 'center'}
-                  style={isStacked && styles.stackedValue}
-                >
-                  {statistic.value}
-                </Text>
-                <Text variant="caption" color="secondaryOnDark" align="center">
-                  {statistic.label}
-                </Text>
-              </View>
-            </Fragment>
+        <View style={[styles.statistics, value !== undefined && styles.divided]}>
+          {statistics.map((statistic) => (
+            <View key={statistic.label} accessible style={styles.statistic}>
+              <Text variant="value" color="onDark" align="center">
+                {statistic.value}
+              </Text>
+              <Text variant="caption" color="secondaryOnDark" align="center">
+                {statistic.label}
+              </Text>
+            </View>
           ))}
         </View>
       )}
@@ -86,11 +72,16 @@ const styles = StyleSheet.create({
   },
   heading: { flexDirection: 'row', alignItems: 'center', gap: theme.spacing.sm },
   label: { flex: 1 },
-  columns: { flexDirection: 'row' },
-  stack: { gap: theme.spacing.xs },
+  statistics: { flexDirection: 'row', flexWrap: 'wrap', rowGap: theme.spacing.md, overflow: 'hidden' },
   divided: { paddingTop: theme.spacing.md, borderTopWidth: 1, borderTopColor: theme.colors.dividerOnDark },
-  statistic: { flexGrow: 1, flexShrink: 1, gap: 2 },
-  stackedStatistic: { flexDirection: 'row-reverse', alignItems: 'center', gap: theme.spacing.md },
-  stackedValue: { flex: 1 },
-  separator: { width: 1, marginHorizontal: theme.spacing.xs, backgroundColor: theme.colors.dividerOnDark },
+  // The negative margin moves the border of each line's first statistic out of view.
+  statistic: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    gap: 2,
+    marginLeft: -1,
+    paddingHorizontal: theme.spacing.xs,
+    borderLeftWidth: 1,
+    borderLeftColor: theme.colors.dividerOnDark,
+  },
 });
