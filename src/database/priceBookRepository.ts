@@ -10,6 +10,14 @@ import { readPriceItems, readPriceListState } from './priceListRepository';
 import { priceBooks, priceItems } from './schema/prices';
 import { visitPriceBooks } from './schema/visits';
 
+export async function loadPriceBook(database: Database, id: string): Promise<PriceBook> {
+  const row = await database.read((queries) =>
+    queries.select().from(priceBooks).where(eq(priceBooks.id, id)).get(),
+  );
+  if (!row) throw new Error(`Price book not found: id=${id}`);
+  return row.book;
+}
+
 /** The book of the current list, links and `settings`. It is built and stored the first time it is needed. */
 export function ensurePriceBook(
   database: Database,

@@ -1,8 +1,7 @@
-import { eq } from 'drizzle-orm';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Database } from '../database/database';
-import { priceBooks } from '../database/schema/prices';
+import { loadPriceBook } from '../database/priceBookRepository';
 import type { PriceBook } from '../domain/prices/types';
 import { indexPriceBook, type PriceCatalog } from '../domain/quote/priceCatalog';
 
@@ -31,12 +30,7 @@ export function createCatalogStore(database: Database): CatalogStore {
 
     async loadCatalogs(bookIds) {
       for (const bookId of bookIds) {
-        if (get().catalogs.has(bookId)) continue;
-        const row = await database.read((queries) =>
-          queries.select().from(priceBooks).where(eq(priceBooks.id, bookId)).get(),
-        );
-        if (!row) throw new Error(`Price book not found: id=${bookId}`);
-        get().addCatalog(row.book);
+        if (!get().catalogs.has(bookId)) get().addCatalog(await loadPriceBook(database, bookId));
       }
     },
   }));
