@@ -3,6 +3,9 @@ import { z } from 'zod';
 import { formatDecimal } from './format';
 import { parseDecimal } from './numbers';
 
+/** Parses what a field or a form holds into what is stored. */
+export type FormSchema<Output, Input = string> = z.ZodType<Output, z.ZodTypeDef, Input>;
+
 /** A number that is typed as text and stored as an integer count of 10^-`decimalCount`. */
 export interface DecimalRange {
   decimalCount: number;
@@ -25,12 +28,12 @@ function parseInRange(text: string, range: DecimalRange, context: z.RefinementCt
   return z.NEVER;
 }
 
-export function createDecimalSchema(range: DecimalRange): z.ZodType<number, string> {
+export function createDecimalSchema(range: DecimalRange): FormSchema<number> {
   return z.string().transform((text, context) => parseInRange(text, range, context));
 }
 
 /** Blank text parses to `null`. */
-export function createOptionalDecimalSchema(range: DecimalRange): z.ZodType<number | null, string> {
+export function createOptionalDecimalSchema(range: DecimalRange): FormSchema<number | null> {
   return z
     .string()
     .transform((text, context) => (text.trim() === '' ? null : parseInRange(text, range, context)));

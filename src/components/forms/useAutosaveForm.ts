@@ -10,6 +10,7 @@ import {
 } from 'react-hook-form';
 import type { z } from 'zod';
 
+import type { FormSchema } from '../../domain/fieldSchemas';
 import { useStores } from '../../store/context';
 import { readDraftedFields } from './useDraftForm';
 
@@ -17,7 +18,7 @@ interface AutosaveFormOptions<Input, Output> {
   /** Starts with `<visitId>/` for a form of a visit. It must not change while the form is mounted. */
   draftKey: string;
   /** A flat `z.object` whose fields validate independently. */
-  schema: z.ZodType<Output, Input> & { shape: Record<string, z.ZodType> };
+  schema: FormSchema<Output, Input> & { shape: Record<string, z.ZodType> };
   /** The saved record as field values. A change made elsewhere reaches the form. */
   values: Input;
   /** Receives one parsed field each time it changes to a valid value. */

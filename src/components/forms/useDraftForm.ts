@@ -3,13 +3,14 @@ import { useEffect, useState } from 'react';
 import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
+import type { FormSchema } from '../../domain/fieldSchemas';
 import { useStores } from '../../store/context';
 import type { DraftStore } from '../../store/draftStore';
 
 interface DraftFormOptions<Input, Output> {
   /** Starts with `<visitId>/` for a form of a visit. It must not change while the form is mounted. */
   draftKey: string;
-  schema: z.ZodType<Output, Input>;
+  schema: FormSchema<Output, Input>;
   defaultValues: Input;
 }
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-/** Blank is valid. The pattern accepts letters of any script, which `z.email()` does not. */
+/** Blank is valid. The pattern accepts letters of any script, which zod's `email()` does not. */
 export const emailSchema = z
   .string()
   .trim()
@@ -11,5 +11,5 @@ export const phoneSchema = z
   .string()
   .trim()
   // A number pasted from a contacts app is wrapped in invisible direction marks.
-  .overwrite((text) => text.replace(/[\u200e\u200f\u202a-\u202e]/g, ''))
-  .regex(/^$|^(?=.*\d)\(?\+?[\d\s()./\u2010-\u2013-]+$/, 'Enter one number, in digits');
+  .transform((text) => text.replace(/[\u200e\u200f\u202a-\u202e]/g, ''))
+  .pipe(z.string().regex(/^$|^(?=.*\d)\(?\+?[\d\s()./\u2010-\u2013-]+$/, 'Enter one number, in digits'));

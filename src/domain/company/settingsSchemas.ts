@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
-import { createDecimalSchema, formatFieldValue } from '../fieldSchemas';
+import { type FormSchema, createDecimalSchema, formatFieldValue } from '../fieldSchemas';
 import { HUNDRED_PERCENT } from '../numbers';
 import { emailSchema, phoneSchema } from './contactSchemas';
 import type { CompanyProfile } from './types';
 
 const PERCENT_DECIMAL_COUNT = 3;
 
-function createPercentSchema(maxMilliPercent: number): z.ZodType<number, string> {
+function createPercentSchema(maxMilliPercent: number): FormSchema<number> {
   return createDecimalSchema({
     decimalCount: PERCENT_DECIMAL_COUNT,
     min: 0,

@@ -1,6 +1,11 @@
 import { z } from 'zod';
 
-import { createDecimalSchema, createOptionalDecimalSchema, formatFieldValue } from '../fieldSchemas';
+import {
+  type FormSchema,
+  createDecimalSchema,
+  createOptionalDecimalSchema,
+  formatFieldValue,
+} from '../fieldSchemas';
 import type { UnitType } from '../survey/types';
 import { unitTypes } from './equipmentRange';
 import type { PriceItem, PriceLinks, PriceSource } from './types';
@@ -28,7 +33,7 @@ function mapUnitTypes<Value>(getValue: (unitType: UnitType) => Value): Record<Un
   >;
 }
 
-export const labourSchema: z.ZodType<LabourLinks, LabourFormValues> = z
+export const labourSchema: FormSchema<LabourLinks, LabourFormValues> = z
   .object({
     ...mapUnitTypes(() => hoursSchema),
     rateSku: z.string(),

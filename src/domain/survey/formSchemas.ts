@@ -1,12 +1,17 @@
 import { z } from 'zod';
 
-import { createDecimalSchema, createOptionalDecimalSchema, formatFieldValue } from '../fieldSchemas';
+import {
+  type FormSchema,
+  createDecimalSchema,
+  createOptionalDecimalSchema,
+  formatFieldValue,
+} from '../fieldSchemas';
 import { MILLI } from '../numbers';
 import type { Electrics, IndoorUnit, Room } from './types';
 
 const MILLI_DECIMAL_COUNT = 3;
 
-type OptionalNumberSchema = z.ZodType<number | null, string>;
+type OptionalNumberSchema = FormSchema<number | null>;
 
 function createMilliSchema(min: number, max: number, suffix: string): OptionalNumberSchema {
   const range = { decimalCount: MILLI_DECIMAL_COUNT, min: min * MILLI, max: max * MILLI, suffix };

@@ -1,14 +1,15 @@
 import { z } from 'zod';
 
+import type { FormSchema } from '../fieldSchemas';
 import { emailSchema, phoneSchema } from '../company/contactSchemas';
 import type { VisitDetails } from './types';
 
-export const visitDetailsSchema: z.ZodType<VisitDetails, VisitDetails> = z.object({
+export const visitDetailsSchema: FormSchema<VisitDetails, VisitDetails> = z.object({
   customerName: z.string().trim().min(1, 'Enter the customer’s name'),
   siteAddress: z.string().trim(),
   customerEmail: emailSchema,
   customerPhone: phoneSchema,
-  visitDate: z.iso.date(),
+  visitDate: z.string().date(),
   requirements: z.string().trim(),
   location: z
     .object({ latitude: z.number(), longitude: z.number(), accuracyM: z.number().nullable() })

@@ -1,6 +1,7 @@
 import { type ReactElement, useMemo } from 'react';
 import { z } from 'zod';
 
+import type { FormSchema } from '../../../domain/fieldSchemas';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { FormTextField } from '../../../components/forms/FormTextField';
@@ -14,7 +15,7 @@ interface NumberSheetProps {
   title: string;
   draftKey: string;
   field: Pick<TextFieldProps, 'label' | 'hint' | 'unit' | 'prefix'>;
-  schema: z.ZodType<number, string>;
+  schema: FormSchema<number>;
   defaultText: string;
   applyValue: (links: PriceLinks, value: number) => PriceLinks;
   onClose: () => void;
