@@ -6,7 +6,7 @@ import { applyLinks } from './applyLinks';
 import { getStatedPipeSize, unitTypes } from './equipmentRange';
 import { priceKeys } from './import/vocabulary';
 import { formatTarget } from './labels';
-import { getTargetKey, listMaterialSources } from './links';
+import { getTargetKey, listMaterialSources, needsPackLength } from './links';
 import type { LinkSuggestion, LinkSuggestions } from './suggestLinks';
 import type {
   EquipmentRange,
@@ -63,10 +63,12 @@ function listMaterialTargets(range: EquipmentRange, addedTargets: MaterialTarget
   );
 }
 
+/** A keyed coil or drum prices nothing until a link gives its length. */
 function getItemTargetKey(item: PriceItem): string | undefined {
   const { materialKey } = item;
   const pipeSize = materialKey === 'pipe_pair' ? getStatedPipeSize(item) : undefined;
-  return materialKey && getTargetKey({ materialKey, pipeSize });
+  if (!materialKey || needsPackLength({ materialKey }, item)) return undefined;
+  return getTargetKey({ materialKey, pipeSize });
 }
 
 function measureCoverage(candidates: PriceBookItem[], brands: string[]): Coverage {

@@ -58,6 +58,13 @@ describe('gaps', () => {
     expect(reviewList({ items }, { links }).gaps).toEqual([]);
   });
 
+  it('does not count a keyed coil as a price per metre', () => {
+    const itemsWithCoil = starter.items.map((item): PriceItem =>
+      item.materialKey === 'drain_hose' ? { ...item, unit: 'each' } : item,
+    );
+    expect(reviewList({ items: itemsWithCoil }).gaps).toEqual(['No price for drain hose']);
+  });
+
   it('asks for no duct when no unit is ducted', () => {
     const itemsWithoutDucts = starter.items.filter(
       (item) => item.unitType !== 'ducted' && item.materialKey !== 'duct',
