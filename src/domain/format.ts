@@ -23,7 +23,9 @@ export function formatDecimal(value: number, decimalCount: number, minDecimalCou
   if (minDecimalCount === 0 && value % scale === 0) return String(value / scale);
   const digits = String(Math.abs(value)).padStart(decimalCount + 1, '0');
   const pointIndex = digits.length - decimalCount;
-  const fraction = digits.slice(pointIndex).replace(/0+$/, '').padEnd(minDecimalCount, '0');
+  let endIndex = digits.length;
+  while (endIndex > pointIndex + minDecimalCount && digits[endIndex - 1] === '0') endIndex--;
+  const fraction = digits.slice(pointIndex, endIndex);
   return `${value < 0 ? '-' : ''}${digits.slice(0, pointIndex)}${fraction ? '.' : ''}${fraction}`;
 }
 
@@ -31,19 +33,27 @@ export function getCurrencySymbol(currency: string): string {
   return currencyPrefixes[currency] ?? currency;
 }
 
+/** "1,299" for a non-negative integer. Regular expressions are slow on Hermes. */
+function groupThousands(value: number): string {
+  if (value < 1000) return String(value);
+  return `${groupThousands(Math.floor(value / 1000))},${String(value % 1000).padStart(3, '0')}`;
+}
+
 function formatAmount(amountMinor: number, currency: string, digits: string): string {
   const prefix = currencyPrefixes[currency] ?? `${currency}\u00a0`;
-  return `${amountMinor < 0 ? '−' : ''}${prefix}${digits.replace(/\B(?=(\d{3})+(?!\d))/g, ',')}`;
+  return `${amountMinor < 0 ? '−' : ''}${prefix}${digits}`;
 }
 
 /** "£1,299.00". */
 export function formatMoney(amountMinor: number, currency: string): string {
-  return formatAmount(amountMinor, currency, formatDecimal(Math.abs(amountMinor), 2, 2));
+  const magnitude = Math.abs(amountMinor);
+  const fraction = String(magnitude % 100).padStart(2, '0');
+  return formatAmount(amountMinor, currency, `${groupThousands(Math.floor(magnitude / 100))}.${fraction}`);
 }
 
 /** "£1,299", for summaries. */
 export function formatWholeMoney(amountMinor: number, currency: string): string {
-  return formatAmount(amountMinor, currency, String(scaleRounded(Math.abs(amountMinor), 1, 100)));
+  return formatAmount(amountMinor, currency, groupThousands(scaleRounded(Math.abs(amountMinor), 1, 100)));
 }
 
 /** "12.5 m". */
@@ -75,5 +85,5 @@ export function formatPipeSize(size: PipeSize): string {
 
 /** "1 room", "1,200 items". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${String(count).replace(/\B(?=(\d{3})+$)/g, ',')} ${count === 1 ? singular : plural}`;
+  return `${groupThousands(count)} ${count === 1 ? singular : plural}`;
 }

@@ -55,13 +55,16 @@ export function renderFacts(facts: readonly Fact[]): Html {
 /** `null` when there are no `rows`. */
 export function renderTable<Row>(columns: readonly Column<Row>[], rows: readonly Row[]): Html | null {
   if (rows.length === 0) return null;
-  const getClassName = (column: Column<Row>): string => (column.isNumeric ? 'number' : '');
   const headerCells = columns.map(
     (column) =>
-      html`<th class="${getClassName(column)}" style="width: ${column.widthPercent}%">${column.title}</th>`,
+      html`<th class="${column.isNumeric ? 'number' : ''}" style="width: ${column.widthPercent}%">
+        ${column.title}
+      </th>`,
   );
   const renderCells = (row: Row): Html[] =>
-    columns.map((column) => html`<td class="${getClassName(column)}">${column.renderCell(row)}</td>`);
+    columns.map(({ isNumeric, renderCell }) =>
+      isNumeric ? html`<td class="number">${renderCell(row)}</td>` : html`<td>${renderCell(row)}</td>`,
+    );
   return html`<table class="${rows.length <= MAX_UNBROKEN_ROW_COUNT ? 'unbroken' : ''}">
     <thead>
       <tr>
