@@ -8,7 +8,7 @@ const mapSvg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 640 360">
 <circle cx="320" cy="180" r="10" fill="#FF6B00" stroke="#FFFFFF" stroke-width="3"/>
 </svg>`;
 
-export const fakeMapDataUri = `data:image/svg+xml;base64,${fromByteArray(new TextEncoder().encode(mapSvg))}`;
+const fakeMapDataUri = `data:image/svg+xml;base64,${fromByteArray(new TextEncoder().encode(mapSvg))}`;
 
 /** Returns the same image for every position. */
 export function createFakeMapSnapshot(): MapSnapshot {

@@ -126,7 +126,6 @@ export function createFileStorage(volume: FileVolume, settings: SettingsStore): 
       await writeFile(key, copyToBytes(content));
       return volume.getUri(key);
     },
-    copy: copyFile,
     async move(sourceUri, path) {
       await copyFile(sourceUri, path);
       await volume.save(volume.getKey(sourceUri), null);

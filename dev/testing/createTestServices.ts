@@ -15,7 +15,7 @@ import { createTestCamera, createTestImageProcessor, type TestCamera } from './t
 import { testViews } from './testViews';
 
 /** Noon on 15 June 2026, local time. */
-export const TEST_START_TIME = new Date(2026, 5, 15, 12).getTime();
+const TEST_START_TIME = new Date(2026, 5, 15, 12).getTime();
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 

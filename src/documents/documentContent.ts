@@ -1,5 +1,5 @@
 import type { CompanyProfile } from '../domain/company/types';
-import { getAcceptedVariant, getCurrentRevision, getQuotation } from '../domain/sales/quotation';
+import { getAcceptedVariant, getQuotation } from '../domain/sales/quotation';
 import type { DocumentKind, QuoteRevision } from '../domain/sales/types';
 import type { Visit } from '../domain/visit/types';
 import type { DocumentContent, SignedQuote } from './types';
@@ -35,9 +35,7 @@ export function getDocumentContent(
   const quotation = getQuotation(visit, company, today);
   const variant = quotation?.variants[0];
   if (!quotation || !variant) return null;
-  if (kind === 'order_list') {
-    return { kind, company, quotation, variant: getAcceptedVariant(getCurrentRevision(visit)) ?? variant };
-  }
+  if (kind === 'order_list') return { kind, company, quotation, variant };
   const quote = { company: quotation.company, quotation, variant };
   return kind === 'full_package' ? { kind, visit, ...quote } : { kind, ...quote };
 }

@@ -24,10 +24,12 @@ function appendValue(chunks: string[], value: HtmlValue): void {
   if (typeof value !== 'object') {
     chunks.push(escapeMarkup(String(value)));
   } else if ('literals' in value) {
-    value.literals.forEach((literal, index) => {
-      chunks.push(literal);
-      appendValue(chunks, value.values[index] ?? null);
-    });
+    const { literals, values } = value;
+    for (let index = 0; index < values.length; index++) {
+      chunks.push(literals[index] ?? '');
+      appendValue(chunks, values[index] ?? null);
+    }
+    chunks.push(literals[values.length] ?? '');
   } else {
     value.forEach((item) => appendValue(chunks, item));
   }

@@ -31,8 +31,6 @@ export interface FileStorage {
   openWriter(path: string): Promise<FileWriter>;
   /** Moves a file, such as a picker or printer result, to `path`. Rejects if `path` exists. */
   move(sourceUri: string, path: string): Promise<void>;
-  /** Rejects if `path` exists. */
-  copy(sourceUri: string, path: string): Promise<void>;
   /** Deletes a file, or a directory with its contents. A missing path is not an error. */
   remove(path: string): Promise<void>;
   /** Deletes a picker, printer or image result from the cache. A missing file is not an error. */

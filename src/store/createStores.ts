@@ -71,7 +71,7 @@ export async function createStores(environment: Environment): Promise<Stores> {
     visitList: createVisitListStore(dependencies),
     quotes: createQuoteStore({ ...dependencies, prices }),
     photos: await createPhotoStore(dependencies),
-    documents: await createDocumentStore(dependencies),
+    documents: createDocumentStore(dependencies),
     backup: await createBackupStore(dependencies),
   };
 }

@@ -32,7 +32,7 @@ function storeDocument(visit: Visit, document: StoredDocument): Visit {
   return { ...visit, documents: [...others, document] };
 }
 
-export function createDocumentStore(dependencies: CoreDependencies): Promise<DocumentStore> {
+export function createDocumentStore(dependencies: CoreDependencies): DocumentStore {
   const { services, company, sales, writes } = dependencies;
   const { editVisit, getVisit } = dependencies.visits.getState();
   const printMutex = new Mutex();
@@ -95,5 +95,5 @@ export function createDocumentStore(dependencies: CoreDependencies): Promise<Doc
       prepareDocument,
     };
   });
-  return Promise.resolve(store);
+  return store;
 }

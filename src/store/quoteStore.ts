@@ -3,7 +3,7 @@ import { createVariant } from '../domain/quote/createVariant';
 import type { PriceCatalog } from '../domain/quote/priceCatalog';
 import { getExtraPrices, updateVariantPrices, type CurrentPrices } from '../domain/quote/updatePrices';
 import { addVariant, listQuotedBrands, updateVariant } from '../domain/quote/variants';
-import { findById } from '../domain/survey/records';
+import { findById } from '../domain/collections';
 import type { CoreDependencies } from './createStores';
 import type { PriceStore } from './priceStore';
 

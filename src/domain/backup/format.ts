@@ -41,7 +41,6 @@ export const tablePageSchema = z.object({
 });
 
 export type Manifest = z.infer<typeof manifestSchema>;
-export type BackupContents = Manifest['contents'];
 export type TablePage = z.infer<typeof tablePageSchema>;
 
 /** Receives a fraction from 0 to 1. It is awaited, so it can let the screen update, or reject to cancel. */

@@ -1,8 +1,6 @@
-import { removeById } from '../collections';
+import { omitKey, removeById, upsertById } from '../collections';
 import type { PriceItem } from '../prices/types';
-import { upsertById } from '../survey/records';
 import type { Visit } from '../visit/types';
-import { omitKey } from './omitKey';
 import type { ExtraMaterial, MaterialEdits, MaterialLine, MaterialOverride } from './types';
 
 export interface OrphanedOverride extends MaterialOverride {

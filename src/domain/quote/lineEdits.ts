@@ -1,6 +1,4 @@
-import { removeById } from '../collections';
-import { omitKey } from '../materials/omitKey';
-import { upsertById } from '../survey/records';
+import { omitKey, removeById, upsertById } from '../collections';
 import { getCalculatedValues, getCustomSourceKey, hasEditMoved } from './applyLineEdits';
 import { UNMATCHED_DESCRIPTION } from './systemLines';
 import type {

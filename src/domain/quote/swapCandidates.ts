@@ -5,7 +5,7 @@ import { listMatchedPipeRuns } from '../matching/matchedPipework';
 import { matchSystem } from '../matching/matchSystem';
 import type { EquipmentItem } from '../matching/types';
 import { listUnitSlots, type UnitSlot } from '../matching/unitSlots';
-import { omitKey } from '../materials/omitKey';
+import { omitKey } from '../collections';
 import type { Survey } from '../survey/types';
 import { normalizeSearchText } from '../text';
 import { calculateVariant, prepareQuoteBasis, reportSystem, type QuotedSurvey } from './calculateVariant';

@@ -1,5 +1,4 @@
-import { removeById, updateById } from '../collections';
-import { restoreById } from '../survey/records';
+import { removeById, restoreById, updateById } from '../collections';
 import { normalizeBrand } from '../text';
 import type { Visit } from '../visit/types';
 import type { Discount, QuoteVariant, VariantSettings } from './types';

@@ -12,7 +12,7 @@ export interface QuoteProgress {
   detail: string;
 }
 
-export function formatRevisionTitle(quoteNumber: number, revisionNumber: number): string {
+function formatRevisionTitle(quoteNumber: number, revisionNumber: number): string {
   return `${formatQuoteNumber(quoteNumber)} · Revision ${revisionNumber}`;
 }
 

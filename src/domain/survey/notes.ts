@@ -1,6 +1,5 @@
-import { removeById } from '../collections';
+import { removeById, restoreById, upsertById } from '../collections';
 import type { Visit } from '../visit/types';
-import { restoreById, upsertById } from './records';
 import type { Note } from './types';
 
 export function removeNote(visit: Visit, noteId: string): Visit {

@@ -1,7 +1,6 @@
-import { removeById } from '../collections';
+import { findById, removeById, restoreById, upsertById } from '../collections';
 import { roomTypeLabels } from '../labels';
 import type { IdGenerator, Visit } from '../visit/types';
-import { findById, restoreById, upsertById } from './records';
 import type { IndoorUnit, Room, RoomType, System } from './types';
 
 function removeNumberSuffix(name: string): string {

@@ -1,7 +1,6 @@
-import { removeById, updateById } from '../collections';
+import { findById, insertAt, removeById, restoreById, updateById } from '../collections';
 import type { IdGenerator, Visit } from '../visit/types';
 import { getUnservedRooms } from './completeness';
-import { findById, insertAt, restoreById } from './records';
 import {
   type IndoorUnit,
   type IndoorUnitType,

@@ -1,5 +1,4 @@
-import { removeById, updateById } from '../collections';
-import { findById, insertAt, restoreById } from './records';
+import { findById, insertAt, removeById, restoreById, updateById } from '../collections';
 import type { IndoorUnit, IndoorUnitType, Room, System } from './types';
 
 export const MAX_INDOOR_UNITS = 64;

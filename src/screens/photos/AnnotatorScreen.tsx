@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { findById } from '../../domain/survey/records';
+import { findById } from '../../domain/collections';
 import type { ScreenProps } from '../../navigation/routes';
 import { useStores } from '../../store/context';
 import { useVisit } from '../../store/useVisit';

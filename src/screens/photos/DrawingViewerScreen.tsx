@@ -6,7 +6,7 @@ import { FormTextField } from '../../components/forms/FormTextField';
 import { useAutosaveForm } from '../../components/forms/useAutosaveForm';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenLayout } from '../../components/ScreenLayout';
-import { findById } from '../../domain/survey/records';
+import { findById } from '../../domain/collections';
 import {
   drawingTitleSchema,
   MAX_TITLE_LENGTH,

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { GridLayer } from '../../components/canvas/ShapeLayer';
-import { findById } from '../../domain/survey/records';
+import { findById } from '../../domain/collections';
 import { sketchSize } from '../../domain/media/sketch';
 import type { ScreenProps } from '../../navigation/routes';
 import { useServices, useStores } from '../../store/context';

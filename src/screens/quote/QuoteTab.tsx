@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { MessageView } from '../../components/MessageView';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { getQuotedVariant } from '../../domain/sales/quotation';
-import { findById } from '../../domain/survey/records';
+import { findById } from '../../domain/collections';
 import { useIsReadOnly } from '../../store/context';
 import { useVisit } from '../../store/useVisit';
 import { AddSystemMessage } from '../survey/AddSystemMessage';

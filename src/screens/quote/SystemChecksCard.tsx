@@ -9,7 +9,7 @@ import { Section } from '../../components/Section';
 import { formatKilowatts } from '../../domain/format';
 import { checkConnections } from '../../domain/quote/connectionChecks';
 import { suggestBrands } from '../../domain/quote/variants';
-import { findById } from '../../domain/survey/records';
+import { findById } from '../../domain/collections';
 import { allowsSeveralUnits } from '../../domain/survey/systems';
 import { useCompany, useStores } from '../../store/context';
 import { useVisit } from '../../store/useVisit';

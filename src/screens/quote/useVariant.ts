@@ -2,7 +2,7 @@ import { getPriceBookId } from '../../domain/prices/priceBook';
 import type { PriceListSummary } from '../../domain/prices/types';
 import type { QuoteVariant } from '../../domain/quote/types';
 import { updateVariant } from '../../domain/quote/variants';
-import { findById } from '../../domain/survey/records';
+import { findById } from '../../domain/collections';
 import { useCompany } from '../../store/context';
 import { useEditVisit, useVisit } from '../../store/useVisit';
 import { usePrices } from '../prices/usePrices';

@@ -12,7 +12,7 @@ import { formatCount } from '../../domain/format';
 import { unitTypeLabels } from '../../domain/labels';
 import { getUnitName } from '../../domain/survey/descriptions';
 import { drainSchema, getDrainFields } from '../../domain/survey/formSchemas';
-import { findById } from '../../domain/survey/records';
+import { findById } from '../../domain/collections';
 import { updateSystem } from '../../domain/survey/systems';
 import { countPumps } from '../../domain/survey/systemSummary';
 import type { IndoorUnit } from '../../domain/survey/types';

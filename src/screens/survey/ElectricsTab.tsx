@@ -9,7 +9,7 @@ import { Section } from '../../components/Section';
 import { SwitchRow } from '../../components/SwitchRow';
 import { theme } from '../../constants/theme';
 import { electricsSchema, getElectricsFields } from '../../domain/survey/formSchemas';
-import { findById } from '../../domain/survey/records';
+import { findById } from '../../domain/collections';
 import { updateSystem } from '../../domain/survey/systems';
 import type { Electrics } from '../../domain/survey/types';
 import { useIsReadOnly } from '../../store/context';

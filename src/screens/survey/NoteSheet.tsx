@@ -9,7 +9,7 @@ import { Sheet } from '../../components/Sheet';
 import { noteKindLabels } from '../../domain/labels';
 import { noteSchema } from '../../domain/survey/formSchemas';
 import { removeNote, restoreNote, saveNote } from '../../domain/survey/notes';
-import { findById } from '../../domain/survey/records';
+import { findById } from '../../domain/collections';
 import { type Note, type NoteKind, noteKinds } from '../../domain/survey/types';
 import { useEditVisit, useVisit, useVisitId } from '../../store/useVisit';
 import { useUndoableEdit } from './useUndoableEdit';

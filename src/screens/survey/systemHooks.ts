@@ -1,7 +1,7 @@
 import { useShallow } from 'zustand/react/shallow';
 
 import { getSystemName } from '../../domain/survey/descriptions';
-import { findById } from '../../domain/survey/records';
+import { findById } from '../../domain/collections';
 import { useVisit } from '../../store/useVisit';
 
 /** Changes only when a system is added or removed, so a list does not re-render while its forms are edited. */

@@ -59,7 +59,6 @@ export const fileStorage: FileStorage = {
     return { write: async (chunk) => handle.writeBytes(chunk), close: async () => handle.close() };
   },
   move: async (sourceUri, path) => new File(sourceUri).move(prepareFile(path)),
-  copy: async (sourceUri, path) => new File(sourceUri).copy(prepareFile(path)),
   remove: async (path) => findEntry(path)?.delete(),
   async removeTemporary(uri) {
     const file = new File(uri);

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { ScreenLayout } from '../../../components/ScreenLayout';
-import { findById } from '../../../domain/survey/records';
+import { findById } from '../../../domain/collections';
 import { createRoom } from '../../../domain/survey/rooms';
 import type { Room } from '../../../domain/survey/types';
 import type { ScreenProps } from '../../../navigation/routes';

@@ -7,7 +7,7 @@ import { useAutosaveForm } from '../../../components/forms/useAutosaveForm';
 import { RowGroup } from '../../../components/RowGroup';
 import { Section } from '../../../components/Section';
 import { getRoomFields, roomSchema } from '../../../domain/survey/formSchemas';
-import { findById } from '../../../domain/survey/records';
+import { findById } from '../../../domain/collections';
 import { changeRoomType, saveRoom } from '../../../domain/survey/rooms';
 import type { Room } from '../../../domain/survey/types';
 import { useCompany, useIsReadOnly } from '../../../store/context';

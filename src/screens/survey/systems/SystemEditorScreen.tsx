@@ -4,7 +4,7 @@ import { Button } from '../../../components/Button';
 import { ScreenLayout } from '../../../components/ScreenLayout';
 import { Section } from '../../../components/Section';
 import { getSystemName } from '../../../domain/survey/descriptions';
-import { findById } from '../../../domain/survey/records';
+import { findById } from '../../../domain/collections';
 import { findNextIncompleteUnit } from '../../../domain/survey/units';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useIsReadOnly } from '../../../store/context';

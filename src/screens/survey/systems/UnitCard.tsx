@@ -7,7 +7,7 @@ import { ListRow } from '../../../components/ListRow';
 import { Pill } from '../../../components/Pill';
 import { theme } from '../../../constants/theme';
 import { describeUnit, getUnitName } from '../../../domain/survey/descriptions';
-import { findById } from '../../../domain/survey/records';
+import { findById } from '../../../domain/collections';
 import { useIsReadOnly } from '../../../store/context';
 import { useSystem } from './editedSystem';
 import { UnitForm } from './UnitForm';

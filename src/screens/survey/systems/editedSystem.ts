@@ -1,7 +1,7 @@
 import { createContext, useState } from 'react';
 
 import { calculateUnitCapacities, type UnitCapacities } from '../../../domain/capacity/unitCapacity';
-import { findById } from '../../../domain/survey/records';
+import { findById } from '../../../domain/collections';
 import { addSystem, createSystem, updateSystem } from '../../../domain/survey/systems';
 import type { System } from '../../../domain/survey/types';
 import type { Visit } from '../../../domain/visit/types';
