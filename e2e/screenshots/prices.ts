@@ -120,7 +120,7 @@ export const scenes: Scene[] = [
       await capture('refused-workbook');
 
       await priceImport.chooseText(`${HEADER}\nP1,material,Vacuum pump,each,"29,990"`);
-      await page.getByRole('radio', { name: 'Decimal point' }).click();
+      await page.getByRole('radio', { name: 'It separates thousands' }).click();
       await capture('number-format');
       await pressButton(page, 'Close');
 

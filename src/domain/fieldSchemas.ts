@@ -24,7 +24,8 @@ function parseInRange(text: string, range: DecimalRange, context: z.RefinementCt
   const decimalsMessage =
     decimalCount === 0 ? 'Enter a whole number' : `Use at most ${decimalCount} decimals`;
   const rangeMessage = `Enter ${formatDecimal(min, decimalCount)} to ${formatDecimal(max, decimalCount)}${suffix}`;
-  context.addIssue({ code: 'custom', message: hasTooManyDecimals ? decimalsMessage : rangeMessage });
+  const valueMessage = text.trim() === '' ? 'Enter a number' : rangeMessage;
+  context.addIssue({ code: 'custom', message: hasTooManyDecimals ? decimalsMessage : valueMessage });
   return z.NEVER;
 }
 

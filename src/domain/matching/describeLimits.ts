@@ -29,7 +29,10 @@ export function formatLimitFigures(check: LimitCheck): string {
     case 'pipe_length_below_minimum':
       return min === null ? formatMetres(value) : `${formatMetres(value)} (min ${formatMetres(min)})`;
     default:
-      return max === null ? formatMetres(value) : `${formatDecimal(value, 3)} of ${formatMetres(max)}`;
+      if (max === null) return formatMetres(value);
+      return value > max
+        ? `${formatMetres(value)} (max ${formatMetres(max)})`
+        : `${formatDecimal(value, 3)} of ${formatMetres(max)}`;
   }
 }
 

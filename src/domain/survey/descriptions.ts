@@ -50,7 +50,7 @@ export function formatOptionalKilowatts(powerW: number | null): string {
 export function describeDerivedCapacity(capacity: UnitCapacity | undefined): string {
   if (!capacity?.derivedW) return 'There is no measured room to size it from';
   const { rooms, derivedW, loadW } = capacity;
-  const source = rooms.length > 1 ? `${rooms.length} rooms add up to` : 'The room needs';
+  const source = rooms.length > 1 ? `${rooms.length} rooms add up to` : 'The room is sized at';
   const load = loadW === null ? '' : ` for a ${formatKilowatts(loadW)} load`;
   return `${source} ${formatKilowatts(derivedW)}${load}`;
 }

@@ -68,7 +68,7 @@ describe('importing', () => {
 
   it('asks how an ambiguous price is written', async () => {
     const app = await startFirstImport(HEADER, 'P1,material,Pump,each,"29,990"');
-    await app.user.press(await screen.findByRole('radio', { name: /Decimal point/ }));
+    await app.user.press(await screen.findByRole('radio', { name: /It separates thousands/ }));
     await pressButton(app, 'Continue');
     expect(await screen.findByText('£29,990.00')).toBeOnTheScreen();
   });

@@ -65,6 +65,7 @@ export function LineRow({ variant, line, change, onPress }: LineRowProps): React
       )}
       {change && (
         <Text variant="caption" color="warning">
+          {line.calculated && 'Calculation: '}
           {describeChange(change, currency)}
         </Text>
       )}

@@ -37,7 +37,10 @@ export function MarginSheet({
           detail="Equipment, materials and labour"
           value={formatMoney(costMinor, currency)}
         />
-        <ListRow title={isBelowCost ? 'Loss' : 'Profit'} value={formatMoney(profitMinor, currency)} />
+        <ListRow
+          title={isBelowCost ? 'Loss' : 'Profit'}
+          value={formatMoney(Math.abs(profitMinor), currency)}
+        />
         {milliPercent !== null && <ListRow title="Margin" value={formatPercent(milliPercent)} />}
       </RowGroup>
       {uncostedLineCount > 0 && (

@@ -118,16 +118,16 @@ export function TermsSheet({
           inputMode="decimal"
         />
       </FieldRow>
-      <RowGroup>
-        <ListRow
-          title="Currency"
-          detail="Changing it converts no prices"
-          value={currency}
-          onPress={isReadOnly ? undefined : () => setIsChoosingCurrency(!isChoosingCurrency)}
-        />
-      </RowGroup>
-      {isChoosingCurrency && (
+      {isChoosingCurrency ? (
         <ChipGroup label="Currency" options={currencyOptions} value={currency} onChange={handleCurrency} />
+      ) : (
+        <RowGroup>
+          <ListRow
+            title={`Currency: ${currency}`}
+            detail="Changing it converts no prices"
+            onPress={isReadOnly ? undefined : () => setIsChoosingCurrency(true)}
+          />
+        </RowGroup>
       )}
     </Sheet>
   );

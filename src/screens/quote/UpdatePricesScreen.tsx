@@ -64,7 +64,7 @@ function PriceUpdatePreview({
         label="New total"
         value={formatMoney(result.totals.totalMinor, currency)}
         statistics={[
-          { label: 'Total now', value: formatMoney(previousTotalMinor, variant.currency) },
+          { label: 'Previous total', value: formatMoney(previousTotalMinor, variant.currency) },
           { label: 'Difference', value: formatDifference(differenceMinor, currency) },
         ]}
       />

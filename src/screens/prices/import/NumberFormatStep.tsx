@@ -18,8 +18,6 @@ interface NumberFormatStepProps {
   line: number;
 }
 
-const markLabels: Record<DecimalMark, string> = { '.': 'Decimal point', ',': 'Decimal comma' };
-
 export function NumberFormatStep({ state, source, sample, line }: NumberFormatStepProps): ReactElement {
   const [chosenMark, setChosenMark] = useState<DecimalMark | null>(null);
   const continueButton = (
@@ -46,8 +44,12 @@ export function NumberFormatStep({ state, source, sample, line }: NumberFormatSt
         {listReadings(sample).map(({ decimalMark, valueMilli }) => (
           <OptionCard
             key={decimalMark}
-            title={markLabels[decimalMark]}
-            detail={sample.includes(decimalMark) ? 'Under a thousand' : 'A thousand or more'}
+            title={sample.includes(decimalMark) ? 'It marks decimals' : 'It separates thousands'}
+            detail={
+              sample.includes(decimalMark)
+                ? 'The number is under a thousand'
+                : 'The number is a thousand or more'
+            }
             value={formatDecimal(valueMilli, 3, 2)}
             isSelected={decimalMark === chosenMark}
             onPress={() => setChosenMark(decimalMark)}

@@ -76,7 +76,7 @@ export function UnitForm({ unit, focusesRoute }: { unit: IndoorUnit; focusesRout
             control={control}
             name="routeLengthMm"
             label="Pipe route"
-            hint={isVrf ? 'From its joint' : 'With vertical parts'}
+            hint={isVrf ? 'From its joint' : 'With rises and drops'}
             autoFocus={focusesRoute}
           />
           <MetresField control={control} name="trunkingMm" label="Trunking" />
