@@ -89,4 +89,29 @@ export const scenes: Scene[] = [
       await capture('visit-loading');
     },
   },
+  {
+    name: 'slow and failed loads',
+    async run({ page, app, capture }) {
+      const home = new HomePage(page);
+      await app.open({ demoData: 'visits', settings: { delayMs: 400 } });
+      await page.getByText('Loading your visits').waitFor();
+      await capture('home-loading');
+      await app.configure({ delayMs: 0 });
+      await home.getVisitCard('Priya Raman').waitFor();
+
+      await app.configure({ appFault: 'database' });
+      await home.getVisitCard('Priya Raman').click();
+      await page.getByText('This visit did not open').waitFor();
+      await capture('visit-failed');
+      await app.configure({ appFault: 'none' });
+      await page.getByRole('button', { name: 'Go back' }).click();
+
+      await home.searchField.fill('Marcus');
+      await home.getVisitCard('Priya Raman').waitFor({ state: 'hidden' });
+      await app.configure({ appFault: 'database' });
+      await home.searchField.fill('Priya');
+      await page.getByText('Your visits did not load').waitFor();
+      await capture('home-failed');
+    },
+  },
 ];
