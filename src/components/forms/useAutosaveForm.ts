@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { dequal } from 'dequal';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import {
@@ -12,6 +11,7 @@ import type { z } from 'zod';
 
 import type { FormSchema } from '../../domain/fieldSchemas';
 import { useStores } from '../../store/context';
+import { createResolver } from './createResolver';
 import { readDraftedFields } from './useDraftForm';
 
 interface AutosaveFormOptions<Input, Output> {
@@ -38,7 +38,7 @@ export function useAutosaveForm<Input extends FieldValues, Output>({
   const { drafts } = useStores();
   const [restoredFields] = useState(() => readDraftedFields(drafts, draftKey, values));
   const form = useForm<Input, unknown, Output>({
-    resolver: zodResolver(schema),
+    resolver: createResolver(schema),
     mode: 'onChange',
     defaultValues: { ...values, ...restoredFields } as DefaultValues<Input>,
   });

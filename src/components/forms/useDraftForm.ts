@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState } from 'react';
 import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
@@ -6,6 +5,7 @@ import { z } from 'zod';
 import type { FormSchema } from '../../domain/fieldSchemas';
 import { useStores } from '../../store/context';
 import type { DraftStore } from '../../store/draftStore';
+import { createResolver } from './createResolver';
 
 interface DraftFormOptions<Input, Output> {
   /** Starts with `<visitId>/` for a form of a visit. It must not change while the form is mounted. */
@@ -45,7 +45,7 @@ export function useDraftForm<Input extends FieldValues, Output>({
     ...readDraftedFields(drafts, draftKey, defaultValues),
   }));
   const form = useForm<Input, unknown, Output>({
-    resolver: zodResolver(schema),
+    resolver: createResolver(schema),
     mode: 'onTouched',
     defaultValues: initialValues as DefaultValues<Input>,
   });

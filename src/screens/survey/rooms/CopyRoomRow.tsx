@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { Button } from '../../../components/Button';
+import { createResolver } from '../../../components/forms/createResolver';
 import { FormTextField } from '../../../components/forms/FormTextField';
 import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
@@ -17,7 +17,7 @@ function CopyRoomSheet({ roomId, onClose }: { roomId: string; onClose: () => voi
   const editVisit = useEditVisit();
   const { createId } = useServices();
   const { showToast } = useFeedback();
-  const form = useForm({ resolver: zodResolver(roomCopySchema), defaultValues: { copyCount: '1' } });
+  const form = useForm({ resolver: createResolver(roomCopySchema), defaultValues: { copyCount: '1' } });
 
   const handleSubmit = form.handleSubmit(({ copyCount }) => {
     editVisit((visit) => copyRoom(visit, roomId, copyCount, createId));
