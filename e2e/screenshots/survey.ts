@@ -38,7 +38,7 @@ export const scenes: Scene[] = [
       await survey.press('Next: system');
       await capture('system-new', { isFullHeight: true });
       await survey.fill('Pipe route', '900');
-      await capture('system-error');
+      await capture('system-error', { isFullHeight: true });
       await survey.press('Back');
       await capture('systems-incomplete');
     },

@@ -43,7 +43,7 @@ export function OptionCard({
         isSelected && styles.selected,
         isSelected && isAccented && styles.accented,
         pressed && styles.pressed,
-        isDisabled && styles.disabled,
+        isDisabled && !isSelected && styles.disabled,
       ]}
     >
       <View style={styles.heading}>

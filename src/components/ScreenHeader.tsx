@@ -40,7 +40,7 @@ export function ScreenHeader({
         ) : (
           leading
         )}
-        <View style={styles.titles}>
+        <View style={[styles.titles, !children && styles.titlesWithoutControls]}>
           <Text variant={hasButton ? 'header' : 'pageTitle'} role="heading" numberOfLines={1}>
             {title}
           </Text>
@@ -63,5 +63,6 @@ const styles = StyleSheet.create({
     borderBottomColor: theme.colors.border,
   },
   bar: { minHeight: 64, flexDirection: 'row', alignItems: 'center', padding: theme.spacing.xs },
+  titlesWithoutControls: { paddingRight: theme.spacing.md },
   titles: { flex: 1, paddingHorizontal: theme.spacing.xs },
 });

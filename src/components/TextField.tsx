@@ -93,6 +93,7 @@ export function TextField({
           ]}
           {...nextKeyProps}
           {...inputProps}
+          placeholder={isDisabled ? undefined : inputProps.placeholder}
         />
         {unit ? (
           <Text color="secondaryText" style={styles.unit}>

@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     alignSelf: 'center',
     width: '92%',
-    maxWidth: theme.sizes.maxContentWidth,
+    maxWidth: theme.sizes.maxContentWidth - 2 * theme.spacing.lg,
     flexDirection: 'row',
     alignItems: 'center',
     borderRadius: theme.radii.card,

@@ -25,7 +25,7 @@ export function renderParagraphs(texts: readonly string[]): Html[] {
 
 /** A data URI can be megabytes long, so only the one character that could end its attribute is escaped. */
 export function renderImage(uri: string, description: string): Html {
-  return html`<img src="${trustMarkup(uri.split('"').join('%22'))}" alt="${description}" />`;
+  return html`<img src="${trustMarkup(uri.replaceAll('"', '%22'))}" alt="${description}" />`;
 }
 
 export function renderSection(title: string, content: HtmlValue): Html {

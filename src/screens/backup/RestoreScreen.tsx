@@ -64,6 +64,11 @@ export function RestoreScreen(): ReactElement | null {
         </Text>
       </SummaryCard>
       <Banner tone="green" title="Checked and complete" />
+      <Banner
+        tone="amber"
+        title="Restoring replaces what is on this phone"
+        message="That means every visit, the price list and your company details. Your trial or subscription stays as it is."
+      />
       <Section title="Also inside">
         <RowGroup>
           <ListRow icon="photo-camera" title={formatCount(contents.photoCount, 'photo')} />
@@ -72,11 +77,6 @@ export function RestoreScreen(): ReactElement | null {
           <ListRow icon="sell" title={formatCount(contents.priceItemCount, 'price list item')} />
         </RowGroup>
       </Section>
-      <Banner
-        tone="amber"
-        title="Restoring replaces what is on this phone"
-        message="That means every visit, the price list and your company details. Your trial or subscription stays as it is."
-      />
     </ScreenLayout>
   );
 }

@@ -28,7 +28,7 @@ export function CompareScreen({ navigation }: ScreenProps<'Compare'>): ReactElem
     return (
       <ScreenLayout header={header}>
         <MessageView
-          illustration="prices"
+          illustration="split"
           title="Nothing to compare yet"
           message="A brand appears here once its quote has passed the checks."
         >

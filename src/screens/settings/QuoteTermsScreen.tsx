@@ -37,6 +37,7 @@ export function QuoteTermsScreen({ navigation }: ScreenProps<'QuoteTerms'>): Rea
         <FormTextField
           control={control}
           name="termsText"
+          minLineCount={6}
           label="Terms and exclusions"
           hint="Printed in your own words. Quotes already sent keep their terms."
           multiline
