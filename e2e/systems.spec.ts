@@ -34,7 +34,9 @@ test('a swap and an override survive a changed route and a restart', async ({ pa
   await home.openVisit('Priya Raman');
 
   await visit.openTab('Materials');
-  await expect(quote.getLine('Lounge · 1/4"')).toContainText(/calculated 10 m.*Survey changed · was 9 m.*12 m/);
+  await expect(quote.getLine('Lounge · 1/4"')).toContainText(
+    /calculated 10 m.*Survey changed · was 9 m.*12 m/,
+  );
   await visit.openTab('Quote');
   await expect(quote.getLine('multi-split outdoor unit')).toContainText(/NV-M68.*Chosen by you/);
   await expect(quote.getLine('Insulated copper pair')).toContainText('43 m × £9.59');
