@@ -148,4 +148,19 @@ export const scenes: Scene[] = [
       await capture('labour-read-only');
     },
   },
+  {
+    name: 'slow and failed links',
+    async run({ page, app, capture }) {
+      await app.open({ demoData: 'prices' });
+      await openPriceList(page);
+      await page.getByRole('button', { name: 'Norvane wall unit 2.0 kW' }).waitFor();
+      await app.configure({ appFault: 'database' });
+      await pressButton(page, 'Link materials and labour');
+      await page.getByText('The price list couldn’t be read').waitFor();
+      await capture('links-failed');
+      await app.configure({ appFault: 'none', delayMs: 2000 });
+      await pressButton(page, 'Try again');
+      await capture('links-loading');
+    },
+  },
 ];

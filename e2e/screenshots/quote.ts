@@ -149,4 +149,21 @@ export const scenes: Scene[] = [
       await capture('quote-read-only');
     },
   },
+  {
+    name: 'slow and failed prices',
+    async run({ page, app, capture }) {
+      const quote = new QuotePage(page);
+      await app.open({ demoData: 'visits' });
+      await (await new HomePage(page).openSettings()).editForm('Company', { 'Tax rate': '5' });
+      await quote.press('Back');
+      await openTab(page, 'Priya Raman', 'Quote');
+      await app.configure({ appFault: 'database' });
+      await quote.press(/^Update prices/);
+      await page.getByText('The prices did not load').waitFor();
+      await capture('update-prices-failed');
+      await app.configure({ appFault: 'none', delayMs: 2000 });
+      await quote.press('Try again');
+      await capture('update-prices-loading');
+    },
+  },
 ];
