@@ -160,6 +160,7 @@ export const scenes: Scene[] = [
       await capture('links-failed');
       await app.configure({ appFault: 'none', delayMs: 2000 });
       await pressButton(page, 'Try again');
+      await page.getByText('Reading your price list').waitFor();
       await capture('links-loading');
     },
   },

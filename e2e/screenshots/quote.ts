@@ -163,6 +163,7 @@ export const scenes: Scene[] = [
       await capture('update-prices-failed');
       await app.configure({ appFault: 'none', delayMs: 2000 });
       await quote.press('Try again');
+      await page.getByText('Loading the prices').waitFor();
       await capture('update-prices-loading');
     },
   },

@@ -1,5 +1,5 @@
 import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { type ReactElement, useContext, useEffect, useRef } from 'react';
+import { type ReactElement, useContext, useEffect, useRef, useState } from 'react';
 import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon, type IconName } from '../components/Icon';
@@ -31,10 +31,9 @@ export function VisitTabBar({ state, navigation, insets }: BottomTabBarProps): R
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   const scrollRef = useRef<ScrollView>(null);
   const tabWidth = getTabWidth(width, state.routes.length, fontScale);
-  const centeredOffset = Math.max(
-    0,
-    Math.min((state.index + 0.5) * tabWidth - width / 2, state.routes.length * tabWidth - width),
-  );
+  const [contentWidth, setContentWidth] = useState(0);
+  const activeCenter = ((state.index + 0.5) / state.routes.length) * contentWidth;
+  const centeredOffset = Math.max(0, Math.min(activeCenter - width / 2, contentWidth - width));
 
   useEffect(() => {
     scrollRef.current?.scrollTo({ x: centeredOffset });
@@ -50,7 +49,7 @@ export function VisitTabBar({ state, navigation, insets }: BottomTabBarProps): R
         role="tablist"
         horizontal
         showsHorizontalScrollIndicator={false}
-        onContentSizeChange={() => scrollRef.current?.scrollTo({ x: centeredOffset, animated: false })}
+        onContentSizeChange={setContentWidth}
       >
         {state.routes.map(({ key, name }, index) => {
           const isActive = index === state.index;

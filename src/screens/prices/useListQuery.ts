@@ -25,5 +25,10 @@ export function useListQuery<Data>(load: () => Promise<Data>): ListQuery<Data> {
     return () => void (isCurrent = false);
   }, [load, listId, attemptCount]);
 
-  return { ...result, retry: () => setAttemptCount(attemptCount + 1) };
+  function retry(): void {
+    setResult({ data: null, errorMessage: null });
+    setAttemptCount(attemptCount + 1);
+  }
+
+  return { ...result, retry };
 }
